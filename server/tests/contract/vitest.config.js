@@ -1,0 +1,9 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['tests/contract/*.test.js'],
+    testTimeout: 90_000,
+    hookTimeout: 120_000,
+  },
+});

@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { vi } from 'vitest';
+
+const OUTPUT_TIMEOUT_MS = 60_000;
+
+/**
+ * Starts a program and collects its stdout and stderr.
+ * @param {string} command
+ * @param {string[]} args
+ * @param {import('node:child_process').SpawnOptions} [options]
+ */
+export async function startProcess(command, args, options) {
+  const child = spawn(command, args, options);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (chunk) => (output += chunk));
+  }
+  await once(child, 'spawn');
+  const exitCodePromise = once(child, 'close').then(([exitCode]) => exitCode);
+
+  /** Resolves to the first match of `pattern` in the output. */
+  function waitForOutput(pattern) {
+    return vi.waitFor(() => {
+      const match = output.match(pattern);
+      if (!match) throw new Error(`${command} did not print ${pattern}. Output:\n${output}`);
+      return match;
+    }, OUTPUT_TIMEOUT_MS);
+  }
+
+  /** Resolves to the exit code, which is null when the signal ended the process. */
+  function stop(signal = 'SIGKILL') {
+    child.kill(signal);
+    return exitCodePromise;
+  }
+
+  return { waitForOutput, stop, waitForExit: () => exitCodePromise, getOutput: () => output };
+}
+
+/**
+ * Returns distinct loopback ports that are free now, for programs that cannot listen on port 0.
+ * @param {number} portCount
+ * @returns {Promise<number[]>}
+ */
+export async function findFreePorts(portCount) {
+  const servers = Array.from({ length: portCount }, () => createServer().listen(0, '127.0.0.1'));
+  await Promise.all(servers.map((server) => once(server, 'listening')));
+  const ports = servers.map((server) => server.address().port);
+  await Promise.all(servers.map((server) => once(server.close(), 'close')));
+  return ports;
+}

@@ -37,6 +37,7 @@ module.exports = defineConfig([
     '**/dist/',
     '**/coverage/',
     'android/',
+    'dev/public/',
     'ios/',
     'playwright-report/',
     'test-results/',
@@ -45,8 +46,12 @@ module.exports = defineConfig([
   js.configs.recommended,
   { ignores: NODE_FILES, extends: [expoConfig] },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
-  // Playwright runs the callbacks of page.evaluate() in the browser.
-  { files: ['e2e/**/*.js'], languageOptions: { globals: globals.browser } },
+  {
+    // Playwright runs evaluate() callbacks in the browser, and requires fixtures to destructure.
+    files: ['e2e/**/*.js'],
+    languageOptions: { globals: globals.browser },
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: JEST_FILES, ignores: ['server/**'], languageOptions: { globals: globals.jest } },
   {
     plugins: { import: importPlugin.flatConfigs.recommended.plugins.import, jsdoc: jsdocPlugin },

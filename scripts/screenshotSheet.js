@@ -1,3 +1,4 @@
+/* global document */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';

@@ -1,0 +1,4 @@
+/** @typedef {{ getCurrentTime: () => Date }} Clock */
+
+/** @type {Clock} */
+export const systemClock = { getCurrentTime: () => new Date() };

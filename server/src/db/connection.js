@@ -1,0 +1,51 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+/** @typedef {import('drizzle-orm/node-postgres').NodePgDatabase} Database */
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+const POOL_SIZE = 10;
+
+function createHandle(client) {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+/**
+ * Opens a connection pool. Close it with `db.$client.end()`.
+ * @param {string} databaseUrl
+ * @param {import('pino').Logger} [logger]
+ * @returns {Database}
+ */
+export function connectDatabase(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+
+  // An 'error' event with no listener ends the process. The pool emits it for an idle connection,
+  // and the client for one that is inside a transaction.
+  const logConnectionError = (error) => logger?.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  return createHandle(pool);
+}
+
+/**
+ * Runs `callback` in a transaction. Use it instead of `db.transaction`, which never returns its
+ * connection to the pool when BEGIN fails (drizzle-orm 0.45).
+ * @template T
+ * @param {Database} db
+ * @param {(tx: Database) => Promise<T>} callback
+ * @returns {Promise<T>}
+ */
+export async function runTransaction(db, callback) {
+  const client = await db.$client.connect();
+  try {
+    return await createHandle(client).transaction(callback);
+  } finally {
+    client.release();
+  }
+}

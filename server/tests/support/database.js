@@ -1,0 +1,40 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+import { DEFAULT_DATABASE_URL } from '../../dev/settings.js';
+
+function buildDatabaseUrl(databaseName) {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+/**
+ * Runs a statement in the `postgres` database of the server that DATABASE_URL names.
+ * @param {string} statement
+ * @param {unknown[]} [values]
+ * @returns {Promise<object[]>}
+ */
+export async function runAdminQuery(statement, values) {
+  const client = new pg.Client(buildDatabaseUrl('postgres'));
+  await client.connect();
+  try {
+    return (await client.query(statement, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/**
+ * Creates a uniquely named database, so that concurrent runs never share one.
+ * @param {string} [options] The options of CREATE DATABASE, such as `template name`.
+ * @returns {Promise<{ name: string, url: string, drop: () => Promise<unknown> }>}
+ */
+export async function createDatabase(options = '') {
+  const name = `kuzovok_test_${randomBytes(6).toString('hex')}`;
+  await runAdminQuery(`create database ${name} ${options}`);
+  return {
+    name,
+    url: buildDatabaseUrl(name),
+    drop: () => runAdminQuery(`drop database ${name} with (force)`),
+  };
+}

@@ -7,5 +7,5 @@ module.exports = {
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['web'],
-  web: { lang: 'ru' },
+  web: { lang: 'ru', favicon: '../assets/icons/icon.png' },
 };

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, useStyles, useTheme } from '../theme';
+import Text from './Text';
+
+/**
+ * A labelled input with its error or hint below it. `leading` and `trailing` sit inside the frame.
+ * @param {import('react-native').TextInputProps & {
+ *   label: string,
+ *   isLabelHidden?: boolean,
+ *   error?: string,
+ *   hint?: string,
+ *   leading?: import('react').ReactNode,
+ *   trailing?: import('react').ReactNode,
+ * }} props
+ */
+export default function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  leading,
+  trailing,
+  style,
+  onBlur,
+  ...props
+}) {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text variant="caption" weight="semibold" color="textSecondary" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, props.multiline && styles.multiline]}
+          {...props}
+        />
+        {trailing}
+      </View>
+      {error && (
+        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      )}
+      {hint && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    field: { gap: spacing.xs },
+    frame: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.control,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.xs,
+      borderWidth: 2,
+      borderColor: colors.border,
+      borderRadius: radii.control,
+      backgroundColor: colors.surface,
+    },
+    focused: { borderColor: colors.primary },
+    invalid: { borderColor: colors.danger },
+    input: {
+      flex: 1,
+      alignSelf: 'stretch',
+      minWidth: 0,
+      padding: 0,
+      fontFamily: fonts.medium,
+      fontSize: 17,
+      color: colors.text,
+      // The frame shows the focus.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multiline: {
+      minHeight: 120,
+      paddingVertical: spacing.md,
+      paddingRight: spacing.md,
+      fontFamily: fonts.regular,
+      textAlignVertical: 'top',
+    },
+  });

@@ -1,0 +1,127 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createPersistedStore } from './persistedStore';
+
+/** @import { AddressDetails, Order } from '../api/schema' */
+
+/** @typedef {{ text: string, lat: number, lon: number, details?: AddressDetails }} Stop */
+
+/**
+ * The order that the customer is filling in. A `stopIndex` of 0 is the pickup.
+ * @typedef {object} Draft
+ * @property {Stop | null} pickup
+ * @property {Stop[]} dropoffs
+ * @property {Order['vehicleClass']} vehicleClass
+ * @property {number} moverCount
+ * @property {Order['mode']} mode
+ * @property {string | null} scheduledLocalTime `yyyy-MM-ddTHH:mm` in the city's timezone.
+ * @property {string} comment
+ * @property {Record<string, number>} cargoCounts Item counts by catalogue id.
+ * @property {string | null} idempotencyKey Set while the outcome of an order request is unknown.
+ */
+
+const EMPTY_FIELDS = {
+  pickup: null,
+  dropoffs: [],
+  vehicleClass: 'medium',
+  moverCount: 0,
+  mode: 'now',
+  scheduledLocalTime: null,
+  comment: '',
+  cargoCounts: {},
+};
+
+/** @type {Draft} */
+const EMPTY_DRAFT = { ...EMPTY_FIELDS, idempotencyKey: null };
+
+export const useDraftStore = createPersistedStore(EMPTY_DRAFT, {
+  name: 'kuzovok.draft',
+  version: 1,
+});
+
+const createStop = ({ text, lat, lon, details }) => ({ text, lat, lon, details });
+
+/**
+ * @param {Partial<Draft>} changes
+ * @returns {void}
+ */
+export function updateDraft(changes) {
+  useDraftStore.setState(changes);
+}
+
+/**
+ * @param {Draft} draft
+ * @param {number} stopIndex
+ * @returns {Stop | null}
+ */
+export function getStop(draft, stopIndex) {
+  return [draft.pickup, ...draft.dropoffs][stopIndex] ?? null;
+}
+
+/**
+ * Replaces a stop, or appends a drop-off if `stopIndex` is one past the last.
+ * @param {number} stopIndex
+ * @param {Stop} address
+ * @returns {void}
+ */
+export function setStop(stopIndex, address) {
+  updateStops((stops) => stops.splice(stopIndex, 1, createStop(address)));
+}
+
+/**
+ * @param {number} stopIndex
+ * @returns {void}
+ */
+export function removeStop(stopIndex) {
+  updateStops((stops) => stops.splice(stopIndex, 1));
+}
+
+/**
+ * Swaps a stop with the one before it.
+ * @param {number} stopIndex
+ * @returns {void}
+ */
+export function moveStopUp(stopIndex) {
+  updateStops((stops) => stops.splice(stopIndex - 1, 2, stops[stopIndex], stops[stopIndex - 1]));
+}
+
+/**
+ * Fills the draft with the route, vehicle and cargo of an earlier order.
+ * @param {Order} order
+ * @returns {void}
+ */
+export function copyOrderToDraft(order) {
+  updateDraft({
+    ...EMPTY_FIELDS,
+    pickup: createStop(order.pickup),
+    dropoffs: order.dropoffs.map(createStop),
+    vehicleClass: order.vehicleClass,
+    moverCount: order.moverCount,
+    comment: order.comment,
+    cargoCounts: Object.fromEntries(order.cargoItems.map((item) => [item.itemId, item.count])),
+  });
+}
+
+/** @returns {void} */
+export function clearDraftAddresses() {
+  updateDraft({ pickup: null, dropoffs: [] });
+}
+
+/** @returns {void} */
+export function deleteDraft() {
+  updateDraft(EMPTY_DRAFT);
+}
+
+/** @returns {Promise<string>} The draft's key, once it is written to the phone's storage. */
+export async function reserveIdempotencyKey() {
+  const idempotencyKey = useDraftStore.getState().idempotencyKey ?? randomUUID();
+  await useDraftStore.setState({ idempotencyKey });
+  return idempotencyKey;
+}
+
+function updateStops(mutateStops) {
+  const draft = useDraftStore.getState();
+  const stops = [draft.pickup, ...draft.dropoffs];
+  mutateStops(stops);
+  updateDraft({ pickup: stops[0], dropoffs: stops.slice(1) });
+}

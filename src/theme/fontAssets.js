@@ -1,0 +1,14 @@
+// One import per weight: the package's index would bundle all nine.
+import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
+import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
+import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
+import { Onest_800ExtraBold } from '@expo-google-fonts/onest/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+export const fontAssets = {
+  Onest_400Regular,
+  Onest_500Medium,
+  Onest_600SemiBold,
+  Onest_800ExtraBold,
+  ...Ionicons.font,
+};

@@ -16,8 +16,8 @@ const { Manifest, Resources, Scheme } = configPlugins.AndroidConfig;
 const PREBUILD_INPUTS = ['app.config.js', 'app.json', 'assets', 'package.json', 'src'];
 const LIBRARY_MANIFESTS = 'node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
 const LOCALES = [
-  { language: 'ru', appName: 'Кузовок', locationPromptStart: 'Геопозиция нужна' },
-  { language: 'en', appName: 'Kuzovok', locationPromptStart: 'Your location is used' },
+  { language: 'ru', appName: 'Кузовок', script: 'Cyrillic' },
+  { language: 'en', appName: 'Kuzovok', script: 'Latin' },
 ];
 
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'kuzovok-prebuild-'));
@@ -117,14 +117,17 @@ describe('Android project', () => {
 });
 
 describe('iOS project', () => {
-  it('declares only the location prompt and that of the development launcher', () => {
+  it('declares only the required usage descriptions', () => {
     assert.deepEqual(readIosFile('Kuzovok/Info.plist').match(/NS\w+UsageDescription/g), [
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // Never shown. App Store Connect requires it because expo-location links CoreMotion:
+      // https://github.com/expo/expo/issues/49319
+      'NSMotionUsageDescription',
     ]);
   });
 
-  it("removes the development launcher's prompt from a release build", () => {
+  it("removes the development launcher's local network prompt from a release build", () => {
     assert.match(
       readIosFile('Kuzovok.xcodeproj/project.pbxproj'),
       /Strip Local Network Keys for Release/,
@@ -138,18 +141,20 @@ describe('iOS project', () => {
     );
   });
 
-  for (const { language, appName, locationPromptStart } of LOCALES) {
+  for (const { language, appName, script } of LOCALES) {
     const stringsPath = `Kuzovok/Supporting/${language}.lproj/InfoPlist.strings`;
 
     it(`names the app in ${language}`, () => {
       assert.match(readIosFile(stringsPath), RegExp(`CFBundleDisplayName = "${appName}"`));
     });
 
-    it(`explains the location prompt in ${language}`, () => {
-      assert.match(
-        readIosFile(stringsPath),
-        RegExp(`NSLocationWhenInUseUsageDescription = "${locationPromptStart}`),
-      );
+    it(`translates the usage descriptions into ${language}`, () => {
+      const translatedKey = RegExp(String.raw`NS\w+(?= = "\p{Script=${script}})`, 'gu');
+
+      assert.deepEqual(readIosFile(stringsPath).match(translatedKey), [
+        'NSLocationWhenInUseUsageDescription',
+        'NSMotionUsageDescription',
+      ]);
     });
   }
 });

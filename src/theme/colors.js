@@ -35,6 +35,7 @@ export const lightColors = {
   mapPark: '#D5EAD0',
   mapWater: '#BBDDF2',
   mapRoad: '#FFFFFF',
+  mapBuilding: '#E3E6E0',
   mapLabel: '#5F6B66',
 };
 
@@ -66,6 +67,7 @@ export const darkColors = {
   mapPark: '#193024',
   mapWater: '#11293A',
   mapRoad: '#33403B',
+  mapBuilding: '#222D29',
   mapLabel: '#8FA098',
 };
 

@@ -1,5 +1,5 @@
 const PERMISSION_KEY = 'preview.pushPermission';
-const DEVICE_TOKEN_KEY = 'preview.deviceToken';
+export const DEVICE_TOKEN_KEY = 'preview.deviceToken';
 
 /**
  * Creates a PushService that delivers messages on demand. It grants permission when asked, unless

@@ -35,8 +35,8 @@ async function findAxeViolations(page) {
   const axe = new AxeBuilder({ page }).options(AXE_OPTIONS).exclude(MAP_SELECTOR);
   // The default mode opens a second page to merge the results of frames, and the app has none.
   const { violations } = await axe.setLegacyMode().analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
+  return violations.flatMap(({ help, nodes }) =>
+    nodes.map((node) => `${help}: ${node.html} (${node.any[0]?.message})`),
   );
 }
 
@@ -53,7 +53,7 @@ async function findSmallTouchTargets(page) {
     );
   return controls
     .filter(({ width, height }) => Math.min(width, height) < MIN_TOUCH_TARGET_PT)
-    .map(({ name, width, height }) => `touch-target: "${name}" is ${width} × ${height} pt`);
+    .map(({ name, width, height }) => `Touch target "${name}" is ${width} × ${height} pt`);
 }
 
 /**

@@ -15,7 +15,7 @@ module.exports = defineConfig(baseConfig, {
         variants: [
           { name: 'light' },
           { name: 'dark', colorScheme: 'dark' },
-          { name: 'large-text', fontScale: 1.3 },
+          { name: 'large-text', fontScalePercent: 130 },
         ],
       },
     },

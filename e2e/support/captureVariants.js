@@ -7,25 +7,14 @@ import { waitForStableScreen } from './stableScreen.js';
 
 /** @typedef {{ name: string, colorScheme?: 'light' | 'dark', fontScale?: number }} Variant */
 
-// Runs in the browser. react-native-web ignores the system font scale, so this overrides the text
-// sizes in its style sheet. Icons have inline sizes and keep them, as on a phone.
-function applyFontScale(fontScale) {
-  const overrides = new CSSStyleSheet();
-  for (const rule of document.getElementById('react-native-stylesheet').sheet.cssRules) {
-    for (const property of ['font-size', 'line-height']) {
-      const value = rule.style?.getPropertyValue(property);
-      if (value?.endsWith('px')) {
-        const declaration = `${property}: calc(${value} * ${fontScale})`;
-        overrides.insertRule(`${rule.selectorText} { ${declaration} }`, overrides.cssRules.length);
-      }
-    }
-  }
-  document.adoptedStyleSheets = fontScale === 1 ? [] : [overrides];
-}
+// Icons are aria-hidden text, and do not follow the font scale on a phone.
+const SCALED_TEXT_SELECTOR = '[dir=auto]:not([aria-hidden])';
 
-async function applyVariant(page, { colorScheme = 'light', fontScale = 1 }) {
+async function applyVariant(page, { colorScheme = 'light', fontScalePercent = 100 }) {
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(applyFontScale, fontScale);
+  await page.addStyleTag({
+    content: `${SCALED_TEXT_SELECTOR} { text-size-adjust: ${fontScalePercent}% }`,
+  });
   await waitForStableScreen(page);
 }
 

@@ -1,3 +1,4 @@
+import { showToast } from '../../src/components/ToastHost';
 import { createPreviewMap } from '../map/createPreviewMap';
 import { browserLocationService } from './browserLocationService';
 import { browserTokenStorage } from './browserTokenStorage';
@@ -14,24 +15,23 @@ export function createPreviewServices({ apiUrl }) {
   const openedUrls = [];
   const { pushService, emitPushMessage } = createFakePushService({ storage: localStorage });
 
+  async function shareText(message) {
+    sharedMessages.push(message);
+    showToast({ tone: 'info', message: 'A phone would share', detail: message });
+  }
+
+  async function openUrl(url) {
+    openedUrls.push(url);
+    showToast({ tone: 'info', message: 'A phone would open', detail: url });
+  }
+
   const services = {
     apiUrl,
     tokenStorage: browserTokenStorage,
     pushService,
     locationService: browserLocationService,
-    shareService: {
-      async shareText(message) {
-        sharedMessages.push(message);
-      },
-    },
-    linkService: {
-      async openUrl(url) {
-        openedUrls.push(url);
-      },
-      async openSettings() {
-        openedUrls.push('app-settings:');
-      },
-    },
+    shareService: { shareText },
+    linkService: { openUrl, openSettings: () => openUrl('app-settings:') },
     DateTimePicker: PreviewDateTimePicker,
     MapView: createPreviewMap({ apiUrl }),
   };

@@ -14,11 +14,13 @@ const MAX_CACHED_POSITION_ERROR_METERS = 50;
  *   Resolves to null without permission, with location turned off, or after a timeout.
  */
 
+/** @type {LocationService['getPermissionStatus']} */
 async function getPermissionStatus() {
   const { status } = await Location.getForegroundPermissionsAsync();
   return status;
 }
 
+/** @type {LocationService['requestPermission']} */
 async function requestPermission() {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   return granted ? 'granted' : 'denied';
@@ -38,6 +40,7 @@ async function readPosition() {
   });
 }
 
+/** @type {LocationService['getCurrentPosition']} */
 async function getCurrentPosition() {
   try {
     const { coords } = await rejectAfterTimeout(readPosition(), POSITION_TIMEOUT_MS);

@@ -25,6 +25,7 @@ const DEVICE_TOKEN_TIMEOUT_MS = 15_000;
  *   tap that launched the app. Returns the function that unsubscribes.
  */
 
+/** @type {PushService['getPermissionStatus']} */
 async function getPermissionStatus() {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   // Android 13 and later report 'denied' before the first prompt too.
@@ -40,6 +41,7 @@ async function requestPermissionIfUndetermined() {
   return status;
 }
 
+/** @type {PushService['register']} */
 async function register({ channelName }) {
   try {
     if (Platform.OS === 'android') {
@@ -66,6 +68,7 @@ function getNotificationData({ request }) {
   return Platform.OS === 'ios' ? request.trigger?.payload : request.content.data;
 }
 
+/** @type {PushService['onMessage']} */
 function onMessage(handler) {
   function deliverNotification(notification, { wasTapped }) {
     const data = getNotificationData(notification);

@@ -15,6 +15,7 @@ const INSTALLATION_MARKER_KEY = 'hasSavedSessionToken';
  * @property {() => Promise<void>} deleteToken
  */
 
+/** @type {TokenStorage['loadToken']} */
 async function loadToken() {
   try {
     if ((await AsyncStorage.getItem(INSTALLATION_MARKER_KEY)) === null) {
@@ -29,11 +30,13 @@ async function loadToken() {
   }
 }
 
+/** @type {TokenStorage['saveToken']} */
 async function saveToken(token) {
   await SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS);
   await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
 }
 
+/** @type {TokenStorage['deleteToken']} */
 async function deleteToken() {
   await SecureStore.deleteItemAsync(TOKEN_KEY);
 }

@@ -1,0 +1,35 @@
+/**
+ * What each difference between a query and an address costs. Results are ranked by the sum, lowest
+ * first, so the order of these values is the ranking policy: for example, house 8А in the city
+ * (`houseExtended`) precedes house 8 in a village (`suburb`).
+ */
+export const COSTS = {
+  typeSynonym: 0.05,
+  omittedDetail: 0.05,
+  localityMatch: 0.2,
+  omittedWord: 0.4,
+  unknownFiller: 0.4,
+  cityDistrict: 0.3,
+  housePrefixDiffers: 0.5,
+  initial: 0.3,
+  omittedLocalityWord: 0.7,
+  unknownLetter: 1.5,
+  houseMarkersDiffer: 1,
+  omittedLastWord: 1.5,
+  expandedInitial: 1.5,
+  houseShortened: 1.8,
+  houseExtended: 2,
+  omittedQualifier: 2.3,
+  unfinishedWord: 2.5,
+  houseSuffixDiffers: 2.6,
+  typeDiffers: 3,
+  localityOnly: 3.5,
+  houseMissing: 4,
+  suburb: 4.5,
+  typo: 5,
+  twoTypos: 7,
+  unknownWord: 9,
+};
+
+/** Results that cost this much more than the best one are not offered. */
+export const MAX_COST_GAP = 4.9;

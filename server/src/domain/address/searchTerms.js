@@ -1,0 +1,97 @@
+import { tokenizeLocality, tokenizeStreetName } from './streetName.js';
+import { isNumericToken } from './tokenizer.js';
+import { STREET_TYPES } from './vocabulary.js';
+
+/** @import { Interpretation } from './queryParser.js' */
+
+// Terms select the streets that are worth ranking. PostgreSQL only tests them for equality, so its
+// locale has no effect. Terms are stored: after changing their form, import the addresses again.
+
+const MIN_PREFIX_LENGTH = 2;
+const MAX_PREFIX_LENGTH = 10;
+const MIN_TYPO_STEM_LENGTH = 4;
+const MAX_TYPO_STEM_LENGTH = 6;
+
+const LOOKUP_WEIGHTS = { prefix: 4, typo: 4, number: 3, locality: 3, type: 1 };
+
+function listPrefixes(word) {
+  const prefixes = Array.from(word, (_, index) => word.slice(0, index + 1));
+  return prefixes.slice(MIN_PREFIX_LENGTH - 1, MAX_PREFIX_LENGTH);
+}
+
+/** Two words that are one typo apart share a variant (the symmetric delete algorithm). */
+function listTypoVariants(word) {
+  const stem = word.slice(0, MAX_TYPO_STEM_LENGTH);
+  if (stem.length < MIN_TYPO_STEM_LENGTH) return [stem];
+  return [stem, ...Array.from(stem, (_, index) => stem.slice(0, index) + stem.slice(index + 1))];
+}
+
+function formatTerms(cityId, field, values) {
+  return values.map((value) => `${cityId}:${field}:${value}`);
+}
+
+function listWords(tokens) {
+  return tokens.filter((token) => token.kind === 'word').map((token) => token.text);
+}
+
+function listNumbers(tokens) {
+  return tokens.filter(isNumericToken).map((token) => token.text);
+}
+
+function listTypes(tokens) {
+  return tokens.flatMap((token) => STREET_TYPES.get(token.text) ?? []);
+}
+
+/**
+ * Returns the terms under which a street is stored.
+ * @param {{ name: string, locality: string }} street
+ * @param {{ id: string, name: string }} city
+ * @returns {string[]}
+ */
+export function createStreetTerms({ name, locality }, city) {
+  const tokens = tokenizeStreetName(name);
+  const words = listWords(tokens);
+  const localityWords = listWords(tokenizeLocality(locality, city.name).flat());
+  const terms = [
+    ...formatTerms(city.id, 'prefix', words.flatMap(listPrefixes)),
+    ...formatTerms(city.id, 'typo', words.flatMap(listTypoVariants)),
+    ...formatTerms(city.id, 'number', listNumbers(tokens)),
+    ...formatTerms(city.id, 'locality', localityWords.flatMap(listPrefixes)),
+    ...formatTerms(city.id, 'type', words.length === 0 ? listTypes(tokens) : []),
+  ];
+  return [...new Set(terms)];
+}
+
+/**
+ * Returns the index lookups for a query. A street scores the weight of each lookup that it shares
+ * a term with.
+ * @param {Interpretation[]} interpretations
+ * @param {string} cityId
+ * @returns {{ weight: number, terms: string[] }[]}
+ */
+export function createTermLookups(interpretations, cityId) {
+  const allTokens = interpretations.flatMap(({ nameTokens }) => nameTokens);
+  const hasWords = listWords(allTokens).length > 0;
+  const withHouse = interpretations.filter(({ house }) => house);
+  // The last number is rarely part of the name, unless the name has no words: «квартал 164».
+  const tokens =
+    hasWords && withHouse.length > 0
+      ? withHouse.flatMap(({ nameTokens }) => nameTokens)
+      : allTokens;
+  // Without other words, «пер» can be the start of «Первомайская».
+  const words = hasWords ? listWords(tokens) : tokens.map((token) => token.text);
+
+  const createLookup = (field, values) => ({
+    weight: LOOKUP_WEIGHTS[field],
+    terms: formatTerms(cityId, field, values),
+  });
+  return [
+    ...[...new Set(words)].flatMap((word) => [
+      createLookup('prefix', [word.slice(0, MAX_PREFIX_LENGTH)]),
+      createLookup('typo', listTypoVariants(word)),
+      createLookup('locality', [word.slice(0, MAX_PREFIX_LENGTH)]),
+    ]),
+    ...[...new Set(listNumbers(tokens))].map((number) => createLookup('number', [number])),
+    ...[...new Set(listTypes(tokens))].map((type) => createLookup('type', [type])),
+  ];
+}

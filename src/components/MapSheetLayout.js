@@ -97,7 +97,13 @@ const createStyles = (colors) =>
     },
     sheetArea: { flex: 1, pointerEvents: 'box-none' },
     mapButton: { position: 'absolute', top: -sizes.touchTarget - spacing.sm, right: spacing.lg },
-    content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+    // The minimum keeps the content's snap point above the collapsed one.
+    content: {
+      minHeight: COLLAPSED_HEIGHT - SHEET_HANDLE_HEIGHT + 1,
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingBottom: spacing.xs,
+    },
     footerArea: { backgroundColor: colors.surface },
     footer: {
       gap: spacing.sm,

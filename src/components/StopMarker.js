@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '../theme';
 
-export const STOP_MARKER_SIZE = 12;
+const STOP_MARKER_SIZE = 12;
 
 /**
  * The green ring of the pickup or the orange ring of a drop-off.

@@ -4,7 +4,14 @@ import { createPersistedStore } from './persistedStore';
 
 /** @import { AddressDetails, Order } from '../api/schema' */
 
-/** @typedef {{ text: string, lat: number, lon: number, details?: AddressDetails }} Stop */
+/**
+ * @typedef {object} Stop
+ * @property {string} text
+ * @property {number} lat
+ * @property {number} lon
+ * @property {boolean} [inServiceArea]
+ * @property {AddressDetails} [details]
+ */
 
 /**
  * The order that the customer is filling in. A `stopIndex` of 0 is the pickup.
@@ -39,8 +46,6 @@ export const useDraftStore = createPersistedStore(EMPTY_DRAFT, {
   version: 1,
 });
 
-const createStop = ({ text, lat, lon, details }) => ({ text, lat, lon, details });
-
 /**
  * @param {Partial<Draft>} changes
  * @returns {void}
@@ -59,13 +64,16 @@ export function getStop(draft, stopIndex) {
 }
 
 /**
- * Replaces a stop, or appends a drop-off if `stopIndex` is one past the last.
+ * Replaces a stop, or appends a drop-off if `stopIndex` is one past the last. Choosing the same
+ * address again keeps its details.
  * @param {number} stopIndex
  * @param {Stop} address
  * @returns {void}
  */
 export function setStop(stopIndex, address) {
-  updateStops((stops) => stops.splice(stopIndex, 1, createStop(address)));
+  const previousStop = getStop(useDraftStore.getState(), stopIndex);
+  const details = previousStop?.text === address.text ? previousStop.details : undefined;
+  updateStops((stops) => stops.splice(stopIndex, 1, createStop({ details, ...address })));
 }
 
 /**
@@ -83,6 +91,16 @@ export function removeStop(stopIndex) {
  */
 export function moveStopUp(stopIndex) {
   updateStops((stops) => stops.splice(stopIndex - 1, 2, stops[stopIndex], stops[stopIndex - 1]));
+}
+
+/**
+ * @param {string} itemId
+ * @param {number} count
+ * @returns {void}
+ */
+export function setCargoCount(itemId, count) {
+  const { [itemId]: _previousCount, ...otherCounts } = useDraftStore.getState().cargoCounts;
+  updateDraft({ cargoCounts: count > 0 ? { ...otherCounts, [itemId]: count } : otherCounts });
 }
 
 /**
@@ -119,9 +137,13 @@ export async function reserveIdempotencyKey() {
   return idempotencyKey;
 }
 
+function createStop({ text, lat, lon, inServiceArea = true, details }) {
+  return { text, lat, lon, inServiceArea, details };
+}
+
 function updateStops(mutateStops) {
   const draft = useDraftStore.getState();
   const stops = [draft.pickup, ...draft.dropoffs];
   mutateStops(stops);
-  updateDraft({ pickup: stops[0], dropoffs: stops.slice(1) });
+  updateDraft({ pickup: stops[0], dropoffs: stops.slice(1).filter(Boolean) });
 }

@@ -1,3 +1,57 @@
-export default function CommentScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import TextField from '../../components/TextField';
+import { useOrderForm } from '../../hooks/useOrderForm';
+import { useConfig } from '../../hooks/useReferenceData';
+import { updateDraft } from '../../stores/draftStore';
+import { spacing } from '../../theme';
+
+/**
+ * The order's comment. Every keystroke is saved, and text over the limit is kept for shortening.
+ * @param {import('@react-navigation/native-stack').NativeStackScreenProps} props
+ */
+export default function CommentScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { maxCommentLength } = useConfig();
+  const { draft, errors } = useOrderForm();
+
+  return (
+    <Screen
+      title={t('home.comment')}
+      background="surface"
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          title={t('common.done')}
+          disabled={Boolean(errors.comment)}
+          onPress={navigation.goBack}
+        />
+      }
+    >
+      <ScrollContent>
+        <TextField
+          multiline
+          autoFocus
+          label={t('comment.label')}
+          placeholder={t('comment.placeholder')}
+          value={draft.comment}
+          onChangeText={(comment) => updateDraft({ comment })}
+          error={errors.comment?.message}
+          hint={t('comment.counter', {
+            length: Array.from(draft.comment).length,
+            max: maxCommentLength,
+          })}
+          style={styles.field}
+        />
+      </ScrollContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  field: { marginTop: spacing.sm },
+});

@@ -28,6 +28,8 @@ function createProject(platform) {
       '/node_modules/react-native-worklets/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
+    // Metro resolves density suffixes and Jest does not. The map images exist only at @3x.
+    moduleNameMapper: { '^(.+/assets/map/[\\w-]+)\\.png$': '$1@3x.png' },
     clearMocks: true,
   };
 }

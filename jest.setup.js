@@ -5,6 +5,9 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
 
+// The packaged Mapbox mock omits this constant.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

@@ -1,15 +1,14 @@
 import { format } from 'date-fns/format';
-import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { StyleSheet, View } from 'react-native';
 
 import Logo from '../../src/components/artwork/Logo';
 import Chip from '../../src/components/Chip';
 import Notice from '../../src/components/Notice';
 import Text from '../../src/components/Text';
+import { formatPhone } from '../../src/domain/phoneNumber';
 import { spacing } from '../../src/theme';
 import { DEVICE_TOKEN_KEY } from '../services/createFakePushService';
 import PanelSection from './PanelSection';
-import { useDevServer } from './useDevServer';
 
 const SCENARIO_LABELS = {
   normal: 'Normal',
@@ -26,10 +25,13 @@ const CLOCK_STEPS = [
 
 /**
  * Controls of the development server and of the fake PushService.
- * @param {{ apiUrl: string, onPushMessage: (message: object) => void }} props
+ * @param {{
+ *   devServer: ReturnType<import('./useDevServer').useDevServer>,
+ *   onPushMessage: (message: import('../../src/services/pushService').PushMessage) => void,
+ * }} props
  */
-export default function ControlPanel({ apiUrl, onPushMessage }) {
-  const { state, error, selectScenario, advanceClock } = useDevServer(apiUrl);
+export default function ControlPanel({ devServer, onPushMessage }) {
+  const { state, error, selectScenario, advanceClock } = devServer;
 
   return (
     <View style={styles.panel}>
@@ -40,7 +42,10 @@ export default function ControlPanel({ apiUrl, onPushMessage }) {
         </Text>
       </View>
       {error && (
-        <Notice tone="danger" message={`${apiUrl}: ${error.message}. Is “npm run dev” running?`} />
+        <Notice
+          tone="danger"
+          message={`Development server: ${error.message}. See the output of “npm run dev”.`}
+        />
       )}
       {state && (
         <>
@@ -75,7 +80,7 @@ function CodeRow({ label, phoneE164, code }) {
       <Text variant="callout" color="textSecondary" style={styles.codeLabel}>
         {label}
       </Text>
-      <Text style={styles.phone}>{parsePhoneNumberWithError(phoneE164).formatInternational()}</Text>
+      <Text style={styles.phone}>{formatPhone(phoneE164)}</Text>
       <Text weight="semibold">{code}</Text>
     </View>
   );

@@ -1,4 +1,3 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,8 +6,7 @@ import { spacing, useStyles } from '../../src/theme';
 import { fontAssets } from '../../src/theme/fontAssets';
 import ControlPanel from './ControlPanel';
 import PhoneFrame from './PhoneFrame';
-
-const queryClient = new QueryClient();
+import { useDevServer } from './useDevServer';
 
 /**
  * The app in a phone frame, beside the control panel.
@@ -17,6 +15,7 @@ const queryClient = new QueryClient();
 export default function DesktopPreview({ apiUrl }) {
   const styles = useStyles(createStyles);
   const iframeRef = useRef(null);
+  const devServer = useDevServer(apiUrl);
   useFonts(fontAssets);
 
   function emitPushMessage(message) {
@@ -24,14 +23,12 @@ export default function DesktopPreview({ apiUrl }) {
   }
 
   return (
-    <QueryClientProvider client={queryClient}>
-      <View style={styles.page}>
-        <PhoneFrame iframeRef={iframeRef} />
-        <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-          <ControlPanel apiUrl={apiUrl} onPushMessage={emitPushMessage} />
-        </ScrollView>
-      </View>
-    </QueryClientProvider>
+    <View style={styles.page}>
+      <PhoneFrame iframeRef={iframeRef} time={devServer.state?.time} />
+      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+        <ControlPanel devServer={devServer} onPushMessage={emitPushMessage} />
+      </ScrollView>
+    </View>
   );
 }
 

@@ -1,6 +1,8 @@
+import { format } from 'date-fns/format';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Icon from '../../src/components/Icon';
+import Text from '../../src/components/Text';
 import { radii, spacing, useStyles } from '../../src/theme';
 
 export const FRAME_NAME = 'phone';
@@ -14,9 +16,9 @@ const FRAME_HEIGHT = SCREEN_SIZE.height + 2 * BEZEL_WIDTH;
 
 /**
  * This page again in a phone-sized iframe, so that modals and window dimensions are the phone's.
- * @param {{ iframeRef: import('react').Ref<HTMLIFrameElement> }} props
+ * @param {{ iframeRef: import('react').Ref<HTMLIFrameElement>, time?: string }} props
  */
-export default function PhoneFrame({ iframeRef }) {
+export default function PhoneFrame({ iframeRef, time }) {
   const styles = useStyles(createStyles);
   const windowHeight = useWindowDimensions().height;
   const scale = Math.min(1, (windowHeight - 2 * spacing.lg) / FRAME_HEIGHT);
@@ -31,6 +33,11 @@ export default function PhoneFrame({ iframeRef }) {
           src={window.location.href}
           style={{ ...SCREEN_SIZE, border: 0 }}
         />
+        {time && (
+          <Text variant="headline" style={styles.statusTime}>
+            {format(time, 'HH:mm')}
+          </Text>
+        )}
         <View style={styles.cameraCutout} />
         <View style={styles.statusIcons}>
           <Icon name="cellular" size={16} />
@@ -54,6 +61,7 @@ const createStyles = (colors) =>
       boxShadow: `0 0 0 2px ${colors.neutralSolid}, 0 24px 60px ${colors.shadow}`,
     },
     screen: { overflow: 'hidden', borderRadius: SCREEN_RADIUS, backgroundColor: colors.background },
+    statusTime: { ...OVERLAY_STYLE, top: 14, left: 48 },
     cameraCutout: {
       ...OVERLAY_STYLE,
       top: 10,

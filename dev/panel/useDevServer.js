@@ -1,7 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import { create } from 'axios';
 
 const POLL_INTERVAL_MS = 1000;
+
+const queryClient = new QueryClient();
 
 /**
  * Polls the development server's state and outbox, and sends it commands.
@@ -21,18 +23,24 @@ export function useDevServer(apiUrl) {
     return { ...state.data, pushMessages: outbox.data.pushMessages };
   }
 
-  const stateQuery = useQuery({
-    queryKey: ['devState', apiUrl],
-    queryFn: fetchState,
-    refetchInterval: POLL_INTERVAL_MS,
-    retry: false,
-    networkMode: 'always',
-  });
-  const command = useMutation({
-    mutationFn: (request) => client.request(request),
-    onSuccess: () => stateQuery.refetch(),
-    networkMode: 'always',
-  });
+  const stateQuery = useQuery(
+    {
+      queryKey: ['devState', apiUrl],
+      queryFn: fetchState,
+      refetchInterval: POLL_INTERVAL_MS,
+      retry: false,
+      networkMode: 'always',
+    },
+    queryClient,
+  );
+  const command = useMutation(
+    {
+      mutationFn: (request) => client.request(request),
+      onSuccess: () => stateQuery.refetch(),
+      networkMode: 'always',
+    },
+    queryClient,
+  );
 
   return {
     state: stateQuery.data,

@@ -11,6 +11,8 @@ import { PERSISTED_QUERY, queryClient } from './queryClient';
 
 const PAGE_SIZE = 20;
 
+const statusListeners = new Set();
+
 const getOrderQueryKey = (orderId) => ['order', orderId];
 
 /** Every order, newest first. `data` is the orders of all loaded pages. */
@@ -19,7 +21,7 @@ export const orderHistoryQuery = infiniteQueryOptions({
   queryKey: ['orderHistory'],
   queryFn: async ({ pageParam }) => {
     const page = await fetchOrderPage({ cursor: pageParam, limit: PAGE_SIZE });
-    return { ...page, orders: page.orders.map(getLatestVersion) };
+    return { ...page, orders: page.orders.map(reconcileListedOrder) };
   },
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
@@ -31,8 +33,9 @@ export const activeOrdersQuery = queryOptions({
   ...PERSISTED_QUERY,
   queryKey: ['activeOrders'],
   queryFn: async () => {
-    const page = await fetchOrderPage({ isActive: true });
-    return page.orders.map(getLatestVersion).filter(isOrderActive);
+    const { orders } = await fetchOrderPage({ isActive: true });
+    await refetchEndedOrders(orders);
+    return orders.map(reconcileListedOrder).filter(isOrderActive);
   },
 });
 
@@ -44,69 +47,114 @@ export const activeOrdersQuery = queryOptions({
 export function createOrderQuery(orderId) {
   return {
     queryKey: getOrderQueryKey(orderId),
-    queryFn: async () => cacheOrder(await fetchOrder(orderId)),
+    queryFn: () => refetchOrder(orderId),
     initialData: () => findCachedOrder(orderId),
     staleTime: 0,
   };
 }
 
 /**
+ * Always sends a request of its own, since one in flight may predate the change being fetched.
  * @param {string} orderId
- * @returns {Order | undefined} The highest version of the order in any query.
+ * @returns {Promise<Order>} The version that the cache now holds.
  */
-export function findCachedOrder(orderId) {
+export async function refetchOrder(orderId) {
+  return cacheOrder(await fetchOrder(orderId));
+}
+
+/**
+ * Refetches the order for the screen that shows it; while offline, the request waits.
+ * @param {string} orderId
+ * @returns {void}
+ */
+export function invalidateOrder(orderId) {
+  invalidateQueries([getOrderQueryKey(orderId)]);
+}
+
+/**
+ * Writes an order into every query that shows it, unless a higher version is cached.
+ * @param {Order} order
+ * @returns {Order} The version that the cache now holds.
+ */
+export function cacheOrder(order) {
+  const cachedOrder = findCachedOrder(order.id);
+  if (cachedOrder && cachedOrder.version > order.version) return cachedOrder;
+
+  queryClient.setQueryData(getOrderQueryKey(order.id), order);
+  queryClient.setQueryData(activeOrdersQuery.queryKey, (orders) =>
+    orders ? upsertOrder(orders, order).filter(isOrderActive) : undefined,
+  );
+  queryClient.setQueryData(orderHistoryQuery.queryKey, (history) =>
+    history ? upsertInHistory(history, order) : undefined,
+  );
+
+  if (!cachedOrder) {
+    invalidateQueries([activeOrdersQuery.queryKey, orderHistoryQuery.queryKey]);
+  }
+  if (!cachedOrder || isOrderActive(cachedOrder) !== isOrderActive(order)) {
+    // The order may have taken, used or released a referral credit.
+    invalidateQueries([referralsQuery.queryKey, ESTIMATES_QUERY_KEY]);
+  }
+  if (cachedOrder && cachedOrder.status !== order.status) {
+    statusListeners.forEach((listener) => listener(order));
+  }
+  return order;
+}
+
+/**
+ * Calls `listener` once for each status change of a cached order, whichever request brought it.
+ * @param {(order: Order) => void} listener
+ * @returns {() => void} Unsubscribes.
+ */
+export function subscribeToStatusChanges(listener) {
+  statusListeners.add(listener);
+  return () => statusListeners.delete(listener);
+}
+
+function findCachedOrder(orderId) {
   const historyPages = queryClient.getQueryData(orderHistoryQuery.queryKey)?.pages ?? [];
   const copies = [
     queryClient.getQueryData(getOrderQueryKey(orderId)),
-    ...(queryClient.getQueryData(activeOrdersQuery.queryKey) ?? []),
+    ...getCachedActiveOrders(),
     ...historyPages.flatMap((page) => page.orders),
   ].filter((order) => order?.id === orderId);
   return copies.sort((first, second) => second.version - first.version)[0];
 }
 
-/**
- * Writes an order into every query that shows it, unless a higher version is cached.
- * @param {Order} receivedOrder
- * @returns {Order} The version that the cache now holds.
- */
-export function cacheOrder(receivedOrder) {
-  const previousOrder = findCachedOrder(receivedOrder.id);
-  const order = getLatestVersion(receivedOrder);
-
-  queryClient.setQueryData(getOrderQueryKey(order.id), order);
-  queryClient.setQueryData(activeOrdersQuery.queryKey, (orders) =>
-    orders ? replaceInActiveOrders(orders, order) : undefined,
-  );
-  queryClient.setQueryData(orderHistoryQuery.queryKey, (history) =>
-    history ? replaceInHistory(history, order) : undefined,
-  );
-
-  const hasStartedOrEnded = !previousOrder || isOrderActive(previousOrder) !== isOrderActive(order);
-  if (hasStartedOrEnded) {
-    queryClient.invalidateQueries({ queryKey: activeOrdersQuery.queryKey });
-    queryClient.invalidateQueries({ queryKey: orderHistoryQuery.queryKey });
-    // The order may have taken, used or released a referral credit.
-    queryClient.invalidateQueries({ queryKey: referralsQuery.queryKey });
-    queryClient.invalidateQueries({ queryKey: ESTIMATES_QUERY_KEY });
-  }
-  return order;
+function getCachedActiveOrders() {
+  return queryClient.getQueryData(activeOrdersQuery.queryKey) ?? [];
 }
 
-function getLatestVersion(order) {
+// A list can be newer or older than the other queries; the higher version wins in all of them.
+function reconcileListedOrder(order) {
   const cachedOrder = findCachedOrder(order.id);
-  return cachedOrder && cachedOrder.version > order.version ? cachedOrder : order;
+  return cachedOrder && cachedOrder.version !== order.version ? cacheOrder(order) : order;
 }
 
-function replaceInActiveOrders(orders, order) {
-  return [order, ...orders.filter(({ id }) => id !== order.id)]
-    .filter(isOrderActive)
-    .sort((first, second) => second.orderNumber - first.orderNumber);
+// An order that ended while the app was closed is simply absent from the active list.
+function refetchEndedOrders(activeOrders) {
+  const activeIds = activeOrders.map(({ id }) => id);
+  const endedOrders = getCachedActiveOrders().filter(({ id }) => !activeIds.includes(id));
+  return Promise.allSettled(endedOrders.map(({ id }) => refetchOrder(id)));
 }
 
-function replaceInHistory(history, order) {
-  const pages = history.pages.map((page) => ({
-    ...page,
-    orders: page.orders.map((listedOrder) => (listedOrder.id === order.id ? order : listedOrder)),
-  }));
+function invalidateQueries(queryKeys) {
+  queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+}
+
+function upsertOrder(orders, order) {
+  return [order, ...orders.filter(({ id }) => id !== order.id)].sort(
+    (first, second) => second.orderNumber - first.orderNumber,
+  );
+}
+
+// The order belongs to the first page that reaches down to its number; that page may not be loaded.
+function upsertInHistory(history, order) {
+  const targetPage = history.pages.find(
+    ({ orders, nextCursor }) => !nextCursor || orders.at(-1).orderNumber <= order.orderNumber,
+  );
+  const pages = history.pages.map((page) =>
+    page === targetPage ? { ...page, orders: upsertOrder(page.orders, order) } : page,
+  );
   return { ...history, pages };
 }

@@ -18,9 +18,10 @@ export const lightColors = {
   shadow: 'rgba(15, 23, 42, 0.14)',
   cardShadow: 'rgba(15, 23, 42, 0.06)',
 
-  // Graphics only: these two do not reach 4.5:1 against white.
+  // Graphics only: these do not reach 4.5:1 against white.
   pickup: '#16A34A',
   dropoff: '#EA580C',
+  star: '#F59E0B',
 
   // Solid fills that carry `onSolid` text in both themes.
   pickupSolid: '#15803D',

@@ -4,8 +4,8 @@ import { appendUrlPath, sendGatewayRequest } from './gatewayRequest.js';
 const DEFAULT_TIMEOUT_MS = 2000;
 const SHAPE_PRECISION = 6;
 
-// Valhalla's times assume empty roads: about 58 km/h in a city. This gives about 30 km/h.
-const TRAFFIC_FACTOR = 1.9;
+// Valhalla assumes empty roads, and averages 49 km/h across Kazan. The factor makes that 31 km/h.
+const TRAFFIC_FACTOR = 1.6;
 
 // Valhalla's default would snap a point outside the map to a road up to 35 km away.
 const SEARCH_CUTOFF_METERS = 1000;

@@ -1,9 +1,10 @@
 import querystring from 'node:querystring';
 import { describe, expect, it } from 'vitest';
 import { createKannelGateway } from '../../src/gateways/kannelGateway.js';
+import { formatSignInSms } from '../../src/texts/smsTexts.js';
 import { startKannel } from './kannelProcesses.js';
 
-const MESSAGE = { phoneE164: '+79171234567', text: 'Кузовок: код для входа 482915' };
+const MESSAGE = { phoneE164: '+79171234567', text: formatSignInSms('482915') };
 
 function createGateway(kannel, password = 'secret') {
   const url = `${kannel.sendSmsUrl}?username=kuzovok&password=${password}&from=Kuzovok`;

@@ -43,7 +43,7 @@ describe('Valhalla engine against Valhalla', () => {
   it('applies the traffic factor to a 75 s drive', async () => {
     const route = await findRoute([NODE_1, NODE_2]);
 
-    expect(route.durationSeconds).toBe(143);
+    expect(route.durationSeconds).toBe(120);
   });
 
   it('draws the route through every stop in order', async () => {

@@ -37,7 +37,7 @@ describe('Valhalla engine', () => {
   it('multiplies the driving time by the traffic factor', async () => {
     const { engine } = await createEngine({ trip: TRIP });
 
-    expect(await engine.findRoute(POINTS)).toMatchObject({ durationSeconds: 1140 });
+    expect(await engine.findRoute(POINTS)).toMatchObject({ durationSeconds: 960 });
   });
 
   it('converts the length to meters', async () => {

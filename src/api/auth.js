@@ -1,5 +1,8 @@
 import { apiClient } from './client';
 
+// Signing out waits for the revocation, so it gets less time than other requests.
+const REVOCATION_TIMEOUT_MS = 5_000;
+
 /**
  * @param {{ phoneE164: string, consentVersion: string }} body
  * @returns {Promise<{ resendAfterSeconds: number }>}
@@ -20,5 +23,5 @@ export async function verifySignInCode(body) {
 
 /** @returns {Promise<void>} Resolves once the session and its device token are revoked. */
 export async function revokeSession() {
-  await apiClient.post('/auth/logout');
+  await apiClient.post('/auth/logout', undefined, { timeout: REVOCATION_TIMEOUT_MS });
 }

@@ -21,14 +21,18 @@ function sendDispatchRequest(method, path, body) {
   return sendRequest(method, `/dispatch${path}`, { token: DEV_DISPATCH_API_KEY, body });
 }
 
-function getOrder(orderId) {
-  return sendDispatchRequest('GET', `/orders/${orderId}`);
-}
-
 async function createWorker(worker) {
   const workerId = randomUUID();
   await sendDispatchRequest('PUT', `/workers/${workerId}`, { ...worker, vetted: true });
   return workerId;
+}
+
+/**
+ * @param {Order} order
+ * @returns {Promise<object>} The order as the dispatch system receives it.
+ */
+export function getOrder(order) {
+  return sendDispatchRequest('GET', `/orders/${order.id}`);
 }
 
 /**
@@ -61,7 +65,7 @@ export async function postStatus(order, body) {
  * @param {'assigned' | 'en_route' | 'arrived' | 'in_progress'} targetStatus
  */
 export async function advanceOrder(order, targetStatus) {
-  const { status: currentStatus } = await getOrder(order.id);
+  const { status: currentStatus } = await getOrder(order);
   const currentIndex = STATUS_SEQUENCE.indexOf(currentStatus);
   const targetIndex = STATUS_SEQUENCE.indexOf(targetStatus);
   if (currentIndex === -1 || targetIndex < currentIndex) {
@@ -93,7 +97,7 @@ export async function completeOrder(order, { billedHours = 2 } = {}) {
  *   `crewIndex` 0 is the driver.
  */
 export async function postPosition(order, { crewIndex = 0, heading = 0, ...position }) {
-  const { crew } = await getOrder(order.id);
+  const { crew } = await getOrder(order);
   const location = {
     ...position,
     heading,

@@ -6,6 +6,30 @@ CREATE TYPE "public"."status_change_cause" AS ENUM('customer', 'deadline', 'crew
 CREATE TYPE "public"."credit_state" AS ENUM('pending', 'available', 'used');--> statement-breakpoint
 CREATE TYPE "public"."vehicle_class" AS ENUM('small', 'medium', 'large');--> statement-breakpoint
 CREATE TYPE "public"."worker_role" AS ENUM('driver', 'mover');--> statement-breakpoint
+CREATE TABLE "houses" (
+	"street_id" integer NOT NULL,
+	"number" text NOT NULL,
+	"label" text NOT NULL,
+	"grid_cell" bigint NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	CONSTRAINT "houses_pkey" PRIMARY KEY("street_id","number","label","grid_cell")
+);
+--> statement-breakpoint
+CREATE TABLE "streets" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "streets_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"city_id" text NOT NULL,
+	"locality" text NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"house_count" integer DEFAULT 0 NOT NULL,
+	"is_suburban" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"search_terms" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "streets_name_unique" UNIQUE("city_id","locality","name")
+);
+--> statement-breakpoint
 CREATE TABLE "cities" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -118,10 +142,11 @@ CREATE TABLE "sessions" (
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"phone_hash" text PRIMARY KEY NOT NULL,
-	"code_hash" text NOT NULL,
-	"attempt_count" integer NOT NULL,
+	"code_hash" text,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"consent_version" text,
-	"sent_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"resend_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tariffs" (
@@ -162,6 +187,8 @@ CREATE TABLE "workers" (
 	"phone_e164" text
 );
 --> statement-breakpoint
+ALTER TABLE "houses" ADD CONSTRAINT "houses_street_id_streets_id_fk" FOREIGN KEY ("street_id") REFERENCES "public"."streets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streets" ADD CONSTRAINT "streets_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_referred_by_customers_id_fk" FOREIGN KEY ("referred_by") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -176,6 +203,8 @@ ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs_city_id_cities_id_fk" FOREIGN KEY 
 ALTER TABLE "tracking_links" ADD CONSTRAINT "tracking_links_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_worker_id_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "houses_grid_cell_index" ON "houses" USING btree ("grid_cell");--> statement-breakpoint
+CREATE INDEX "streets_search_terms_index" ON "streets" USING gin ("search_terms") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "devices_customer_index" ON "devices" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_idempotency_key_unique" ON "orders" USING btree ("customer_id","idempotency_key");--> statement-breakpoint

@@ -4,8 +4,10 @@ import { timestamptz } from './columns.js';
 /** The latest code sent to each phone number. Both hashes are keyed with AUTH_SECRET. */
 export const signInCodes = pgTable('sign_in_codes', {
   phoneHash: text().primaryKey(),
-  codeHash: text().notNull(),
-  attemptCount: integer().notNull(),
+  // Null until the gateway has accepted the first SMS.
+  codeHash: text(),
+  attemptCount: integer().notNull().default(0),
   consentVersion: text(),
-  sentAt: timestamptz().notNull(),
+  expiresAt: timestamptz().notNull(),
+  resendAt: timestamptz().notNull(),
 });

@@ -4,6 +4,7 @@ import { handleError, rejectUnknownRoute } from './middlewares/errorHandler.js';
 import { logRequest } from './middlewares/requestLog.js';
 import { apiRoutes } from './routes/index.js';
 import { createRouter } from './routes/router.js';
+import { trackingPageRouter } from './routes/trackingPageRouter.js';
 
 /**
  * The dependencies that services take as their first argument. Handlers read it as `req.context`.
@@ -12,6 +13,7 @@ import { createRouter } from './routes/router.js';
  * @property {import('./db/connection.js').Database} db
  * @property {import('./clock.js').Clock} clock
  * @property {import('pino').Logger} logger
+ * @property {ReturnType<typeof import('./services/rateLimitService.js').createRateLimiters>} rateLimiters
  * @property {{ sendSms: Function }} smsGateway
  * @property {{ sendPush: Function } | null} pushGateway
  * @property {import('./jobs/pushQueue.js').PushQueue | null} pushQueue Null without a push gateway.
@@ -38,6 +40,7 @@ export function createApp(context, middlewares) {
     next();
   });
   app.use(...middlewares, createRouter(apiRoutes));
+  app.use(trackingPageRouter);
   app.use(rejectUnknownRoute);
   app.use(handleError);
   return app;

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { installPushQueue } from '../jobs/pushQueue.js';
 import { cities } from '../models/city.js';
@@ -6,6 +7,7 @@ import { readCityCatalog } from './cityCatalog.js';
 import { connectDatabase } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 /**
  * Applies pending migrations, installs the push queue and inserts missing cities. An advisory lock
@@ -25,5 +27,33 @@ export async function migrateDatabase(databaseUrl) {
   } finally {
     lockConnection.release();
     await db.$client.end();
+  }
+}
+
+/**
+ * Throws an error that says what to do, unless the database is reachable and fully migrated.
+ * @param {import('./connection.js').Database} db
+ * @returns {Promise<void>}
+ */
+export async function assertDatabaseReady(db) {
+  const expectedCount = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).length;
+  const appliedCount = await countAppliedMigrations(db);
+  if (appliedCount < expectedCount) {
+    throw new Error(
+      `The database has ${appliedCount} of ${expectedCount} migrations; run "npm run db:migrate"`,
+    );
+  }
+}
+
+async function countAppliedMigrations(db) {
+  try {
+    return (await db.$client.query('select from drizzle.__drizzle_migrations')).rowCount;
+  } catch (error) {
+    if (error.code === UNDEFINED_TABLE_SQLSTATE) {
+      return 0;
+    }
+    throw new Error(`Cannot connect to DATABASE_URL: ${error.message || error.code}`, {
+      cause: error,
+    });
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../domain/limits.js';
 
 const MIN_TIME = new Date('1970-01-01T00:00:00Z');
 const MAX_TIME = new Date('2200-01-01T00:00:00Z');
@@ -32,6 +33,7 @@ export function createQueryNumberSchema(numberSchema) {
   );
 }
 
+export const nameSchema = createTextSchema({ minLength: 1, maxLength: LIMITS.maxNameLength });
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const cityIdSchema = z.string().regex(/^[a-z-]{1,40}$/, 'Expected a city id, such as kazan');

@@ -38,3 +38,17 @@ export async function createDatabase(options = '') {
     drop: () => runAdminQuery(`drop database ${name} with (force)`),
   };
 }
+
+/**
+ * Returns every row of every table, in all of the application's schemas, as text.
+ * @param {import('../../src/db/connection.js').Database} db
+ * @returns {Promise<string>}
+ */
+export async function dumpDatabase(db) {
+  const { rows } = await db.$client.query(`
+    select query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '') as content
+    from pg_tables
+    where schemaname not in ('pg_catalog', 'information_schema')
+  `);
+  return rows.map((row) => row.content).join('\n');
+}

@@ -1,0 +1,13 @@
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import { showTrackingPage } from '../controllers/trackingPageController.js';
+
+const ASSETS_URL = new URL('../trackingPage/assets', import.meta.url);
+const FONT_URL = new URL('.', import.meta.resolve('@fontsource-variable/onest/index.css'));
+
+/** The public HTML page behind a tracking link. It is not part of the OpenAPI document. */
+export const trackingPageRouter = express
+  .Router({ strict: true })
+  .use('/track/assets/onest', express.static(fileURLToPath(FONT_URL)))
+  .use('/track/assets', express.static(fileURLToPath(ASSETS_URL)))
+  .get('/track/:token', showTrackingPage);

@@ -1,3 +1,4 @@
+/* eslint-disable import/no-unresolved -- Metro resolves name.png to name@3x.png. */
 import headingImage from '../../../assets/map/heading.png';
 import darkLabelImage from '../../../assets/map/label-dark.png';
 import lightLabelImage from '../../../assets/map/label-light.png';

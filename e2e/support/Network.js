@@ -1,3 +1,5 @@
+import { getTime } from './devServer.js';
+
 /** Controls the connection between the app and the server. */
 export class Network {
   #page;
@@ -43,9 +45,21 @@ export class Network {
    * @param {{ status: number, json: object }} [response]
    * @returns {Promise<() => Promise<void>>} Removes the interception.
    */
-  failRequests(method, pathname, response = { status: 500, json: { code: 'internal_error' } }) {
+  async failRequests(
+    method,
+    pathname,
+    response = { status: 500, json: { code: 'internal_error' } },
+  ) {
     this.#browserErrors.allowPattern(new RegExp(`responded with a status of ${response.status}`));
-    return this.#interceptRequests(method, pathname, (route) => route.fulfill(response));
+    // Without X-Server-Time the app takes a response for a proxy's, and the server for unreachable.
+    const serverTime = await getTime();
+    const headers = {
+      'X-Server-Time': serverTime.toISOString(),
+      'Access-Control-Expose-Headers': 'X-Server-Time',
+    };
+    return this.#interceptRequests(method, pathname, (route) =>
+      route.fulfill({ headers, ...response }),
+    );
   }
 
   /**

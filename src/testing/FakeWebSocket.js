@@ -3,6 +3,11 @@ export default class FakeWebSocket {
   /** @type {FakeWebSocket[]} */
   static instances = [];
 
+  /** @returns {FakeWebSocket[]} */
+  static getOpenInstances() {
+    return FakeWebSocket.instances.filter((socket) => !socket.isClosed);
+  }
+
   /**
    * @param {string} url
    * @param {string[]} protocols

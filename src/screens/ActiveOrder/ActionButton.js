@@ -18,7 +18,13 @@ export default function ActionButton({ icon, title, isLoading = false, ...props 
   const styles = useStyles(createStyles);
 
   return (
-    <Touchable disabled={isLoading} aria-busy={isLoading} style={styles.button} {...props}>
+    <Touchable
+      aria-label={title}
+      disabled={isLoading}
+      aria-busy={isLoading}
+      style={styles.button}
+      {...props}
+    >
       <View style={styles.circle}>
         {isLoading ? <ActivityIndicator color={colors.text} aria-hidden /> : <Icon name={icon} />}
       </View>

@@ -72,6 +72,7 @@ h1 {
   font-size: clamp(22px, 6.6vw, 28px);
   font-weight: 800;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 h2,
@@ -90,6 +91,7 @@ ol {
 }
 
 footer.secondary {
+  text-wrap: balance;
   padding: 4px;
   font-size: 13px;
   text-align: center;

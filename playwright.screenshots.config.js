@@ -7,7 +7,13 @@ module.exports = defineConfig(baseConfig, {
   testDir: 'e2e/screenshots',
   testIgnore: [],
   timeout: 300_000,
-  use: { locale: 'ru-RU', deviceScaleFactor: 2, safeAreaInsets: { top: 47, bottom: 34 } },
+  use: {
+    locale: 'ru-RU',
+    deviceScaleFactor: 2,
+    safeAreaInsets: { top: 47, bottom: 34 },
+    // Looping animations are then captured at the same frame in every run.
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   projects: [
     {
       name: 'russian',

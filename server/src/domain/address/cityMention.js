@@ -1,7 +1,10 @@
-import { tokenizeText } from './tokenizer.js';
+import { isSignificantToken, tokenizeText } from './tokenizer.js';
 import { CITY_NICKNAMES } from './vocabulary.js';
 
 /** @import { Interpretation } from './queryParser.js' */
+/** @import { City } from '../serviceArea.js' */
+
+const CITY_LABELS = ['г', 'гор', 'город'];
 
 const spellingsByCityId = new Map();
 
@@ -13,28 +16,49 @@ function getCitySpellings(city) {
   return spellingsByCityId.get(city.id);
 }
 
-function removeSpelling(tokens, spellings) {
-  for (const spelling of spellings) {
+function findCityTokens(tokens, city) {
+  for (const spelling of getCitySpellings(city)) {
     const index = tokens.findIndex((_, startIndex) =>
       spelling.every(({ text }, offset) => text === tokens[startIndex + offset]?.text),
     );
     if (index !== -1) {
-      const labelLength = ['г', 'гор', 'город'].includes(tokens[index - 1]?.text) ? 1 : 0;
-      return tokens.toSpliced(index - labelLength, spelling.length + labelLength);
+      const hasLabel = CITY_LABELS.includes(tokens[index - 1]?.text);
+      return tokens.slice(hasLabel ? index - 1 : index, index + spelling.length);
+    }
+  }
+  return [];
+}
+
+/**
+ * Returns the first city that a query names, and whether the query also holds an address.
+ * @param {Interpretation[]} interpretations
+ * @param {City[]} cities
+ * @returns {{ city: City, hasAddress: boolean } | null}
+ */
+export function findCityMention(interpretations, cities) {
+  for (const { nameTokens } of interpretations.filter(({ house }) => !house)) {
+    for (const city of cities) {
+      const cityTokens = findCityTokens(nameTokens, city);
+      if (cityTokens.length > 0) {
+        const otherTokens = nameTokens.filter((token) => !cityTokens.includes(token));
+        return { city, hasAddress: otherTokens.some(isSignificantToken) };
+      }
     }
   }
   return null;
 }
 
 /**
- * Returns the interpretations that name the city, each without that name.
+ * Turns a city's name in a query into filler words, which a street may match but need not.
  * @param {Interpretation[]} interpretations
- * @param {{ id: string, name: string, nameEn: string }} city
+ * @param {City} city
  * @returns {Interpretation[]}
  */
-export function extractCityMentions(interpretations, city) {
-  return interpretations.flatMap(({ house, nameTokens }) => {
-    const remainingTokens = removeSpelling(nameTokens, getCitySpellings(city));
-    return remainingTokens ? [{ house, nameTokens: remainingTokens }] : [];
+export function markCityNameAsFiller(interpretations, city) {
+  return interpretations.map(({ house, nameTokens }) => {
+    const cityTokens = findCityTokens(nameTokens, city);
+    const markToken = (token) =>
+      cityTokens.includes(token) ? { ...token, kind: 'filler' } : token;
+    return { house, nameTokens: nameTokens.map(markToken) };
   });
 }

@@ -19,16 +19,17 @@ export const COSTS = {
   expandedInitial: 1.5,
   houseShortened: 1.8,
   houseExtended: 2,
-  omittedQualifier: 2.3,
+  lastNumberInName: 2.2,
   unfinishedWord: 2.5,
   houseSuffixDiffers: 2.6,
+  omittedQualifier: 2.8,
   typeDiffers: 3,
-  localityOnly: 3.5,
+  streetNotTyped: 3.5,
   houseMissing: 4,
   suburb: 4.5,
   typo: 5,
   twoTypos: 7,
-  unknownWord: 9,
+  unknownWord: 8,
 };
 
 /** Results that cost this much more than the best one are not offered. */

@@ -1,5 +1,5 @@
 import { extractHouseNumber } from './houseNumber.js';
-import { switchKeyboardLayout } from './spelling.js';
+import { listCompoundSpellings, respellTransliteration, switchKeyboardLayout } from './spelling.js';
 import { tokenizeText } from './tokenizer.js';
 
 /** @import { HouseNumber } from './houseNumber.js' */
@@ -17,13 +17,15 @@ const PREMISES = 'квартира|кв|офис|оф|подъезд|под|эт
 
 /** Parts of a postal address that do not identify a building. */
 const IGNORED_PHRASES = [
-  '[1-6]\\d{5}(?!-)',
-  '\\p{L}+(?:ская|цкая)\\s+(?:область|обл|республика|респ)',
-  '\\p{L}+ский\\s+край',
-  '(?:республика|респ|область|обл)[.\\s]+\\p{L}+',
-  `(?:${PREMISES})[.\\s№]*\\d+\\p{L}?`,
-  '\\d+(?:-?\\p{L}{1,2})?\\s+(?:подъезд|этаж)',
-].map((phrase) => new RegExp(`(?<![\\p{L}\\d])${phrase}(?![\\p{L}\\d])`, 'giu'));
+  /(?<!\d)[1-6]\d{5}(?![\d-])/g,
+  /(?<!\p{L})\p{L}+(?:[сц]кая\s+(?:область|обл|республика|респ)|ский\s+край)(?!\p{L})/giu,
+  /(?<!\p{L})(?:республика|респ|область|обл)[.\s]+\p{L}+/giu,
+  new RegExp(`(?<!\\p{L})(?:${PREMISES})[.\\s№]*\\d+(?:\\p{L}(?!\\p{L}))?`, 'giu'),
+  // «3 этаж», but only after a house number.
+  /(?<=\d\D+)\d+(?:-?\p{L}{1,2})?\s+(?:подъезд|этаж)/giu,
+];
+
+const COORDINATES_PATTERN = /^([1-8]\d\.\d{3,})[,\s]+((?:1[0-7]|\d)\d\.\d{3,})$/;
 
 function interpretText(text) {
   const addressText = IGNORED_PHRASES.reduce((rest, pattern) => rest.replace(pattern, ','), text);
@@ -45,6 +47,18 @@ function interpretText(text) {
  */
 export function parseQuery(query) {
   const isLatin = /[a-z]/i.test(query) && !/[а-я]/i.test(query);
-  const texts = isLatin ? [query, switchKeyboardLayout(query)] : [query.normalize('NFC')];
-  return texts.flatMap(interpretText).filter(({ nameTokens }) => nameTokens.length > 0);
+  const texts = isLatin
+    ? new Set([query, respellTransliteration(query), switchKeyboardLayout(query)])
+    : listCompoundSpellings(query.normalize('NFC'));
+  return [...texts].flatMap(interpretText).filter(({ nameTokens }) => nameTokens.length > 0);
+}
+
+/**
+ * Reads a query such as «55.79012, 49.11230», which is how a point without an address is named.
+ * @param {string} query
+ * @returns {{ lat: number, lon: number } | null}
+ */
+export function parseCoordinates(query) {
+  const match = query.match(COORDINATES_PATTERN);
+  return match && { lat: Number(match[1]), lon: Number(match[2]) };
 }

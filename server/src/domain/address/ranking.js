@@ -1,6 +1,8 @@
+import { calculateDistanceMeters } from '../serviceArea.js';
 import { COSTS, MAX_COST_GAP } from './costs.js';
 import { calculateHouseCost } from './houseMatcher.js';
 import { parseHouseNumber } from './houseNumber.js';
+import { listCompoundSpellings } from './spelling.js';
 import { calculateStreetCost, tokenizeStreet } from './streetMatcher.js';
 
 /** @import { HouseNumber } from './houseNumber.js' */
@@ -25,17 +27,15 @@ export function compareHouses(left, right) {
   return labelCollator.compare(left?.label ?? '', right?.label ?? '');
 }
 
+/** «Садовая 2» is more likely a house than «2-я Садовая улица». */
+function calculateNoHouseCost(nameTokens) {
+  const { kind, separator } = nameTokens.at(-1);
+  return kind === 'number' && separator !== '-' ? COSTS.lastNumberInName : 0;
+}
+
 function selectBestMatches(matches, maxCostGap) {
   const bestCost = Math.min(...matches.map((match) => match.cost));
-  return matches
-    .filter((match) => match.cost < bestCost + maxCostGap)
-    .sort(
-      (left, right) =>
-        left.cost - right.cost ||
-        right.street.houseCount - left.street.houseCount ||
-        left.street.id - right.street.id ||
-        compareHouses(left.house, right.house),
-    );
+  return matches.filter((match) => match.cost < bestCost + maxCostGap);
 }
 
 /**
@@ -47,14 +47,18 @@ function selectBestMatches(matches, maxCostGap) {
  * @returns {Match[]}
  */
 export function rankStreets(streets, interpretations, cityName) {
-  const matches = streets.flatMap((street) => {
-    const tokenizedStreet = tokenizeStreet(street, cityName);
-    return interpretations.map(({ house, nameTokens }) => ({
-      street,
-      typedHouse: house,
-      cost: calculateStreetCost(nameTokens, tokenizedStreet),
-    }));
-  });
+  const matches = [];
+  for (const street of streets) {
+    for (const name of listCompoundSpellings(street.name)) {
+      const tokenizedStreet = tokenizeStreet({ ...street, name }, cityName);
+      for (const { house, nameTokens } of interpretations) {
+        const cost =
+          calculateStreetCost(nameTokens, tokenizedStreet) +
+          (house ? 0 : calculateNoHouseCost(nameTokens));
+        matches.push({ street, typedHouse: house, cost });
+      }
+    }
+  }
   return selectBestMatches(matches, MAX_COST_GAP + COSTS.houseMissing);
 }
 
@@ -74,12 +78,22 @@ function matchHouses(streetMatch, streetHouses) {
  * Returns the matching houses, best first. A street that lacks the typed house stands in for it.
  * @param {Match[]} streetMatches
  * @param {House[]} houses
+ * @param {{ lat: number, lon: number }} cityCenter Of two houses with one address, the nearer is first.
  * @returns {Match[]}
  */
-export function rankAddresses(streetMatches, houses) {
+export function rankAddresses(streetMatches, houses, cityCenter) {
   const housesByStreetId = Map.groupBy(houses, (house) => house.streetId);
   const matches = streetMatches.flatMap((match) =>
     matchHouses(match, housesByStreetId.get(match.street.id) ?? []),
   );
-  return selectBestMatches(matches, MAX_COST_GAP);
+  const measureDistance = (match) =>
+    calculateDistanceMeters(cityCenter, match.house ?? match.street);
+  return selectBestMatches(matches, MAX_COST_GAP).sort(
+    (left, right) =>
+      left.cost - right.cost ||
+      right.street.houseCount - left.street.houseCount ||
+      left.street.id - right.street.id ||
+      compareHouses(left.house, right.house) ||
+      measureDistance(left) - measureDistance(right),
+  );
 }

@@ -1,5 +1,6 @@
+import { listCompoundSpellings } from './spelling.js';
 import { tokenizeLocality, tokenizeStreetName } from './streetName.js';
-import { isNumericToken } from './tokenizer.js';
+import { isNumericToken, isSignificantToken } from './tokenizer.js';
 import { STREET_TYPES } from './vocabulary.js';
 
 /** @import { Interpretation } from './queryParser.js' */
@@ -12,7 +13,7 @@ const MAX_PREFIX_LENGTH = 10;
 const MIN_TYPO_STEM_LENGTH = 4;
 const MAX_TYPO_STEM_LENGTH = 6;
 
-const LOOKUP_WEIGHTS = { prefix: 4, typo: 4, number: 3, locality: 3, type: 1 };
+const LOOKUP_WEIGHTS = { prefix: 4, typo: 4, number: 3, locality: 3, type: 1, start: 1 };
 
 function listPrefixes(word) {
   const prefixes = Array.from(word, (_, index) => word.slice(0, index + 1));
@@ -34,6 +35,14 @@ function listWords(tokens) {
   return tokens.filter((token) => token.kind === 'word').map((token) => token.text);
 }
 
+function hasWords(tokens) {
+  return listWords(tokens).length > 0;
+}
+
+function listNameTokens(interpretations) {
+  return interpretations.flatMap(({ nameTokens }) => nameTokens);
+}
+
 function listNumbers(tokens) {
   return tokens.filter(isNumericToken).map((token) => token.text);
 }
@@ -42,22 +51,36 @@ function listTypes(tokens) {
   return tokens.flatMap((token) => STREET_TYPES.get(token.text) ?? []);
 }
 
+function listRareTypes(tokens) {
+  return listTypes(tokens).filter((type) => type !== 'street');
+}
+
+/** The first keystrokes of a query, such as «ул» or «проспект П», give a type and a letter. */
+function listStarts(tokens, letterKind) {
+  const letters = tokens.filter(({ kind }) => kind === letterKind).map(({ text }) => text[0]);
+  return [...listTypes(tokens), ...letters];
+}
+
 /**
  * Returns the terms under which a street is stored.
- * @param {{ name: string, locality: string }} street
+ * @param {{ name: string, locality: string, isSuburban: boolean }} street
  * @param {{ id: string, name: string }} city
  * @returns {string[]}
  */
-export function createStreetTerms({ name, locality }, city) {
-  const tokens = tokenizeStreetName(name);
+export function createStreetTerms({ name, locality, isSuburban }, city) {
+  const tokens = listCompoundSpellings(name).flatMap(tokenizeStreetName);
   const words = listWords(tokens);
+  // A type is a term only where it is the name: «Набережная улица», «квартал 164».
+  const distinctiveTokens =
+    words.length > 0 ? tokens.filter(({ kind }) => kind === 'word') : tokens;
   const localityWords = listWords(tokenizeLocality(locality, city.name).flat());
   const terms = [
     ...formatTerms(city.id, 'prefix', words.flatMap(listPrefixes)),
     ...formatTerms(city.id, 'typo', words.flatMap(listTypoVariants)),
     ...formatTerms(city.id, 'number', listNumbers(tokens)),
     ...formatTerms(city.id, 'locality', localityWords.flatMap(listPrefixes)),
-    ...formatTerms(city.id, 'type', words.length === 0 ? listTypes(tokens) : []),
+    ...formatTerms(city.id, 'type', listRareTypes(distinctiveTokens)),
+    ...formatTerms(city.id, 'start', isSuburban ? [] : listStarts(tokens, 'word')),
   ];
   return [...new Set(terms)];
 }
@@ -70,16 +93,12 @@ export function createStreetTerms({ name, locality }, city) {
  * @returns {{ weight: number, terms: string[] }[]}
  */
 export function createTermLookups(interpretations, cityId) {
-  const allTokens = interpretations.flatMap(({ nameTokens }) => nameTokens);
-  const hasWords = listWords(allTokens).length > 0;
-  const withHouse = interpretations.filter(({ house }) => house);
   // The last number is rarely part of the name, unless the name has no words: «квартал 164».
-  const tokens =
-    hasWords && withHouse.length > 0
-      ? withHouse.flatMap(({ nameTokens }) => nameTokens)
-      : allTokens;
+  const tokensBesideHouse = listNameTokens(interpretations.filter(({ house }) => house));
+  const tokens = hasWords(tokensBesideHouse) ? tokensBesideHouse : listNameTokens(interpretations);
   // Without other words, «пер» can be the start of «Первомайская».
-  const words = hasWords ? listWords(tokens) : tokens.map((token) => token.text);
+  const words = hasWords(tokens) ? listWords(tokens) : tokens.map((token) => token.text);
+  const starts = tokens.some(isSignificantToken) ? [] : listStarts(tokens, 'letter');
 
   const createLookup = (field, values) => ({
     weight: LOOKUP_WEIGHTS[field],
@@ -92,6 +111,7 @@ export function createTermLookups(interpretations, cityId) {
       createLookup('locality', [word.slice(0, MAX_PREFIX_LENGTH)]),
     ]),
     ...[...new Set(listNumbers(tokens))].map((number) => createLookup('number', [number])),
-    ...[...new Set(listTypes(tokens))].map((type) => createLookup('type', [type])),
+    ...[...new Set(listRareTypes(tokens))].map((type) => createLookup('type', [type])),
+    ...[...new Set(starts)].map((start) => createLookup('start', [start])),
   ];
 }

@@ -1,6 +1,6 @@
 import { COSTS } from './costs.js';
 import { tokenizeLocality, tokenizeStreetName } from './streetName.js';
-import { isNumericToken } from './tokenizer.js';
+import { isNumericToken, isSignificantToken } from './tokenizer.js';
 import { FILLER_WORDS, QUALIFIER_WORDS } from './vocabulary.js';
 import { calculateTokenCost } from './wordMatcher.js';
 
@@ -8,10 +8,6 @@ import { calculateTokenCost } from './wordMatcher.js';
 
 function sumCosts(items, getCost) {
   return items.reduce((total, item) => total + getCost(item), 0);
-}
-
-function isSignificantToken(token) {
-  return token.kind === 'word' || isNumericToken(token);
 }
 
 /** Pairs typed tokens with stored ones, cheapest pair first. Returns a map keyed by stored token. */
@@ -46,7 +42,7 @@ function isNameTyped(storedTokens, pairs) {
 }
 
 function calculateUnknownTokenCost(token, hasTypeConflict) {
-  if (FILLER_WORDS.has(token.text)) return COSTS.unknownFiller;
+  if (token.kind === 'filler' || FILLER_WORDS.has(token.text)) return COSTS.unknownFiller;
   if (token.kind === 'type') return hasTypeConflict ? COSTS.typeDiffers : COSTS.unknownFiller;
   return token.kind === 'letter' ? COSTS.unknownLetter : COSTS.unknownWord;
 }
@@ -99,7 +95,8 @@ export function calculateStreetCost(typedTokens, street) {
   const { pairs, unpairedTokens } = pairTokens(typedTokens, nameTokens, localityParts.flat());
   const isStreetTyped = isNameTyped(nameTokens, pairs);
   const typedParts = localityParts.filter((part) => isNameTyped(part, pairs));
-  if (!isStreetTyped && typedParts.length === 0) return Infinity;
+  const isQueryStart = unpairedTokens.length === 0 && !typedTokens.some(isSignificantToken);
+  if (!isStreetTyped && typedParts.length === 0 && !isQueryStart) return Infinity;
 
   // An unknown word is tolerated only beside the street's main word, spelled correctly.
   const lastWord = nameTokens.findLast(({ kind }) => kind === 'word');
@@ -113,6 +110,6 @@ export function calculateStreetCost(typedTokens, street) {
     sumCosts(unpairedTokens, (token) => calculateUnknownTokenCost(token, hasTypeConflict)) +
     sumCosts(omittedTokens, (token) => calculateOmissionCost(token, nameTokens)) +
     calculateLocalityCost(street, typedParts, pairs) +
-    (isStreetTyped ? 0 : COSTS.localityOnly)
+    (isStreetTyped ? 0 : COSTS.streetNotTyped)
   );
 }

@@ -15,7 +15,16 @@ const TOKEN_PATTERN = new RegExp(
   `([^\\p{L}\\d]*)((?:${PUNCTUATED_ABBREVIATIONS.join('|')})(?!\\p{L})|\\p{L}+|\\d+)`,
   'guy',
 );
-const SHORT_MASCULINE_ENDING = /(?<=\d[- ]?)[йyj](?!\p{L})/giu;
+
+/** Applied to the text before it is normalized. */
+const REWRITES = [
+  // Normalization merges й with the house letter И, so «2-й» becomes «2-ой».
+  [/(\d[- ]?)[йyj](?!\p{L})/giu, '$1ой'],
+  // A house letter joined to a building marker: «6Ас1», «2АлитК».
+  [/(\d ?\p{L})(?=(?:корпус|корп|стр|[ксkcs])[. ]?\d|лит)/giu, '$1 '],
+  // A building marker joined to its letter: «7 кА», «34 литК». A lower-case «кв» is an apartment.
+  [/(\d\p{L}? ?(?:к|с|бл|лит))(?=\p{Lu}(?!\p{L}))/gu, '$1 '],
+];
 
 function classifyText(text) {
   if (/^\d/.test(text)) return { kind: 'number', text: text.replace(/^0+(?=\d)/, '') };
@@ -33,9 +42,8 @@ function classifyText(text) {
  */
 export function tokenizeText(text) {
   const tokens = [];
-  // Normalization merges й with the house letter И, so «2-й» is spelled out as «2-ой» first.
-  const normalizedText = normalizeSpelling(text.replace(SHORT_MASCULINE_ENDING, 'ой'));
-  for (const [, separator, tokenText] of normalizedText.matchAll(TOKEN_PATTERN)) {
+  const rewrittenText = REWRITES.reduce((result, rewrite) => result.replace(...rewrite), text);
+  for (const [, separator, tokenText] of normalizeSpelling(rewrittenText).matchAll(TOKEN_PATTERN)) {
     const previousToken = tokens.at(-1);
     if (previousToken?.kind === 'number' && isNumberEnding(tokenText, separator)) {
       previousToken.kind = 'ordinal';
@@ -56,4 +64,13 @@ function isNumberEnding(text, separator) {
  */
 export function isNumericToken(token) {
   return token.kind === 'number' || token.kind === 'ordinal';
+}
+
+/**
+ * Tells whether a token can identify a street, unlike a type, an initial or a filler word.
+ * @param {Token} token
+ * @returns {boolean}
+ */
+export function isSignificantToken(token) {
+  return token.kind === 'word' || isNumericToken(token);
 }

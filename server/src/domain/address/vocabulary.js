@@ -16,9 +16,9 @@ function indexBySpelling(table) {
 }
 
 export const STREET_TYPES = indexBySpelling({
-  street: 'улица ул street',
-  avenue: 'проспект просп пр-кт пр-т прт пр',
-  lane: 'переулок переул пер',
+  street: 'улица улиц ули ул street',
+  avenue: 'проспект проспек проспе просп пр-кт пр-т прт пр',
+  lane: 'переулок переуло переул переу пер',
   passage: 'проезд пр-зд пр-д пр',
   boulevard: 'бульвар бульв бул б-р',
   embankment: 'набережная наб',

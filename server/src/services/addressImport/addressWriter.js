@@ -49,7 +49,9 @@ export async function openAddressWriter(tx, city, { isSample = false, shouldRepl
     }
     const street = streetsByKey.get(key);
     // The bounding box also covers neighbouring villages, which rank as suburbs.
-    if (inCity && locality.includes(city.name)) street.isSuburban = false;
+    if (locality === city.name || (inCity && locality.includes(city.name))) {
+      street.isSuburban = false;
+    }
     return street;
   }
 

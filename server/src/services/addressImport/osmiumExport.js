@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
 async function startOsmium(osmiumArguments) {
@@ -20,7 +19,13 @@ async function* readOsmiumLines(osmiumArguments) {
   const child = await startOsmium(osmiumArguments);
   const completion = Promise.all([once(child, 'close'), text(child.stderr)]);
   try {
-    yield* createInterface({ input: child.stdout });
+    // node:readline would also split at U+2028 in a tag, and yield the partial line of a failed run.
+    let partialLine = '';
+    for await (const chunk of child.stdout.setEncoding('utf8')) {
+      const lines = (partialLine + chunk).split('\n');
+      partialLine = lines.pop();
+      yield* lines;
+    }
     const [[exitCode], errorOutput] = await completion;
     if (exitCode !== 0)
       throw new Error(`osmium exited with code ${exitCode}: ${errorOutput.trim()}`);

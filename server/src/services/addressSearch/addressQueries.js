@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, sql } from 'drizzle-orm';
+import { asc, desc, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { houses, streets } from '../../models/address.js';
 
@@ -12,9 +12,7 @@ const houseColumns = {
   lon: houses.lon,
 };
 
-function matchAny(column, placeholderName) {
-  return sql`${column} = any(${sql.placeholder(placeholderName)})`;
-}
+// Lists are JSON parameters, and the limit is a literal, so that PostgreSQL reuses one plan.
 
 /** Takes `lookups`, the JSON of `createTermLookups`, and returns the highest-scoring streets. */
 export const selectCandidateStreets = definePreparedQuery('select_candidate_streets', (db) =>
@@ -42,12 +40,15 @@ export const selectCandidateStreets = definePreparedQuery('select_candidate_stre
     .limit(sql.raw(String(MAX_CANDIDATE_STREET_COUNT))),
 );
 
-/** Takes `streetIds` and `numbers`. */
+/** Takes `keys`, the JSON of `{ id, number }` pairs, where `id` is the street's. */
 export const selectNumberedHouses = definePreparedQuery('select_numbered_houses', (db) =>
   db
     .select(houseColumns)
-    .from(houses)
-    .where(and(matchAny(houses.streetId, 'streetIds'), matchAny(houses.number, 'numbers'))),
+    .from(sql`json_to_recordset(${sql.placeholder('keys')}) as house_key (id integer, number text)`)
+    .innerJoin(
+      houses,
+      sql`(${houses.streetId}, ${houses.number}) = (house_key.id, house_key.number)`,
+    ),
 );
 
 /** Takes `streetId`. */
@@ -64,5 +65,5 @@ export const selectAddressesInCells = definePreparedQuery('select_addresses_in_c
     .select({ ...houseColumns, name: streets.name, locality: streets.locality })
     .from(houses)
     .innerJoin(streets, eq(streets.id, houses.streetId))
-    .where(matchAny(houses.gridCell, 'gridCells')),
+    .where(sql`${houses.gridCell} = any(${sql.placeholder('gridCells')})`),
 );

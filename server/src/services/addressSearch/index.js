@@ -1,11 +1,11 @@
-import { extractCityMentions } from '../../domain/address/cityMention.js';
+import { findCityMention, markCityNameAsFiller } from '../../domain/address/cityMention.js';
 import { describeAddress, describePoint } from '../../domain/address/geocodedAddress.js';
 import { listSurroundingGridCells } from '../../domain/address/gridCell.js';
 import { findNeighbourHouse } from '../../domain/address/houseMatcher.js';
-import { parseQuery } from '../../domain/address/queryParser.js';
+import { parseCoordinates, parseQuery } from '../../domain/address/queryParser.js';
 import { compareHouses, rankAddresses, rankStreets } from '../../domain/address/ranking.js';
 import { createTermLookups } from '../../domain/address/searchTerms.js';
-import { calculateDistanceMeters } from '../../domain/serviceArea.js';
+import { calculateDistanceMeters, classifyPoint } from '../../domain/serviceArea.js';
 import { readCityCatalog } from '../../db/cityCatalog.js';
 import { getCity } from '../cityService.js';
 import * as queries from './addressQueries.js';
@@ -19,16 +19,23 @@ const MAX_REVERSE_DISTANCE_METERS = 100;
 
 const CITY_CATALOG = readCityCatalog();
 
+function getCenter(city) {
+  return { lat: city.centerLat, lon: city.centerLon };
+}
+
 async function findMatches(db, city, interpretations) {
   const lookups = JSON.stringify(createTermLookups(interpretations, city.id));
   const streets = await queries.selectCandidateStreets(db, { lookups });
   const streetMatches = rankStreets(streets, interpretations, city.name);
-  const matchesWithHouse = streetMatches.filter((match) => match.typedHouse);
   const houses = await queries.selectNumberedHouses(db, {
-    streetIds: matchesWithHouse.map((match) => match.street.id),
-    numbers: [...new Set(matchesWithHouse.map((match) => match.typedHouse.number))],
+    keys: JSON.stringify(
+      streetMatches.map(({ street, typedHouse }) => ({
+        id: street.id,
+        number: typedHouse?.number,
+      })),
+    ),
   });
-  return rankAddresses(streetMatches, houses);
+  return rankAddresses(streetMatches, houses, getCenter(city));
 }
 
 /** Offers the street at the closest house number, then the houses that an unfinished number starts. */
@@ -43,7 +50,7 @@ async function substituteMissingHouse(db, { street, typedHouse }) {
 }
 
 async function findAddresses(db, city, interpretations) {
-  const matches = await findMatches(db, city, interpretations);
+  const matches = await findMatches(db, city, markCityNameAsFiller(interpretations, city));
   const addresses = matches.map(({ street, house }) => ({ ...street, ...house }));
   const [bestMatch] = matches;
   if (!bestMatch?.typedHouse || bestMatch.house) return addresses;
@@ -54,40 +61,44 @@ async function findAddresses(db, city, interpretations) {
   return [street, ...houses, ...completions, ...streets];
 }
 
-function isDuplicate(address, other) {
+/** A street that crosses districts is stored once for each, and a house can span two grid cells. */
+function isDuplicate(address, betterAddress) {
+  if (address.name !== betterAddress.name) return false;
+  if (address.label) {
+    return (
+      address.label === betterAddress.label &&
+      calculateDistanceMeters(address, betterAddress) < MAX_DUPLICATE_DISTANCE_METERS
+    );
+  }
   return (
-    address.text === other.text &&
-    (address.kind === 'street' ||
-      calculateDistanceMeters(address, other) < MAX_DUPLICATE_DISTANCE_METERS)
+    address.locality === betterAddress.locality ||
+    (!address.isSuburban && !betterAddress.isSuburban)
   );
 }
 
 async function suggestInCity(db, city, interpretations) {
-  const withoutCityName = extractCityMentions(interpretations, city);
-  const suggestions = [];
-  for (const address of await findAddresses(db, city, [...withoutCityName, ...interpretations])) {
-    const suggestion = describeAddress(city, address);
+  const addresses = [];
+  for (const address of await findAddresses(db, city, interpretations)) {
     // The operator may have reduced the service area since the import.
-    if (suggestion.inServiceArea && !suggestions.some((other) => isDuplicate(suggestion, other))) {
-      suggestions.push(suggestion);
-    }
-    if (suggestions.length === MAX_SUGGESTION_COUNT) break;
+    const { inServiceArea } = classifyPoint(city, address);
+    if (inServiceArea && !addresses.some((other) => isDuplicate(address, other)))
+      addresses.push(address);
+    if (addresses.length === MAX_SUGGESTION_COUNT) break;
   }
-  return suggestions;
+  return addresses.map((address) => describeAddress(city, address));
 }
 
 async function suggestInNamedCity(db, city, interpretations) {
-  for (const namedCity of CITY_CATALOG.filter(({ id }) => id !== city.id)) {
-    const withoutCityName = extractCityMentions(interpretations, namedCity);
-    if (withoutCityName.length > 0) {
-      const [address] = await findAddresses(db, namedCity, withoutCityName);
-      const center = { lat: namedCity.centerLat, lon: namedCity.centerLon };
-      return [
-        address ? describeAddress(city, address) : describePoint(city, center, namedCity.name),
-      ];
-    }
-  }
-  return [];
+  const mention = findCityMention(
+    interpretations,
+    CITY_CATALOG.filter(({ id }) => id !== city.id),
+  );
+  if (!mention) return [];
+  const [address] = mention.hasAddress
+    ? await findAddresses(db, mention.city, interpretations)
+    : [];
+  if (address) return [describeAddress(city, address)];
+  return [describePoint(city, getCenter(mention.city), mention.city.name)];
 }
 
 /**
@@ -99,6 +110,9 @@ async function suggestInNamedCity(db, city, interpretations) {
  * @returns {Promise<GeocodedAddress[]>}
  */
 export async function searchAddresses(db, cityId, query) {
+  const point = parseCoordinates(query);
+  if (point) return [await reverseGeocodePoint(db, cityId, point)];
+
   const city = await getCity(db, cityId);
   const interpretations = parseQuery(query);
   const suggestions = await suggestInCity(db, city, interpretations);

@@ -9,17 +9,19 @@ const BEARERBOX_PATH = '/usr/sbin/bearerbox';
 const SMSBOX_PATH = '/usr/sbin/smsbox';
 const FAKESMSC_PATH = '/usr/lib/kannel/test/fakesmsc';
 
-/** Starts bearerbox and smsbox on loopback, until the current test ends. */
+/**
+ * Runs bearerbox and smsbox on loopback until the current test ends.
+ * @returns {Promise<{ sendSmsUrl: string, connectSmsCentre: () => Promise<import('../faults/childProcess.js').ChildProcess> }>}
+ */
 export async function startKannel() {
   const [adminPort, smsboxPort, smscPort, sendSmsPort] = await findFreePorts(4);
   const directory = await mkdtemp(join(tmpdir(), 'kuzovok-kannel-'));
   const configPath = join(directory, 'kannel.conf');
   await writeFile(configPath, buildConfig({ adminPort, smsboxPort, smscPort, sendSmsPort }));
-  const processes = [];
+  onTestFinished(() => rm(directory, { recursive: true }));
 
   async function startProgram(path, args, readyPattern) {
     const program = await startProcess(path, args, { cwd: directory });
-    processes.push(program);
     await program.waitForOutput(readyPattern);
     return program;
   }
@@ -30,12 +32,6 @@ export async function startKannel() {
     return startProgram(FAKESMSC_PATH, args, /fakesmsc starting/);
   }
 
-  async function stop() {
-    await Promise.all(processes.map((program) => program.stop()));
-    await rm(directory, { recursive: true });
-  }
-
-  onTestFinished(stop);
   await startProgram(BEARERBOX_PATH, [configPath], /Start-up done/);
   await startProgram(SMSBOX_PATH, [configPath], /Connected to bearerbox/);
   return { sendSmsUrl: `http://127.0.0.1:${sendSmsPort}/cgi-bin/sendsms`, connectSmsCentre };

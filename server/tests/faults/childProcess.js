@@ -1,15 +1,24 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 const OUTPUT_TIMEOUT_MS = 60_000;
 
 /**
- * Starts a program and collects its stdout and stderr.
+ * @typedef {object} ChildProcess
+ * @property {(pattern: RegExp) => Promise<RegExpMatchArray>} waitForOutput
+ * @property {() => string} getOutput
+ * @property {() => Promise<number | null>} waitForExit Resolves to null if a signal ended it.
+ * @property {(signal?: string) => Promise<number | null>} stop Sends SIGKILL by default.
+ */
+
+/**
+ * Runs a program until the current test ends, and collects its stdout and stderr.
  * @param {string} command
  * @param {string[]} args
  * @param {import('node:child_process').SpawnOptions} [options]
+ * @returns {Promise<ChildProcess>}
  */
 export async function startProcess(command, args, options) {
   const child = spawn(command, args, options);
@@ -20,7 +29,6 @@ export async function startProcess(command, args, options) {
   await once(child, 'spawn');
   const exitCodePromise = once(child, 'close').then(([exitCode]) => exitCode);
 
-  /** Resolves to the first match of `pattern` in the output. */
   function waitForOutput(pattern) {
     return vi.waitFor(() => {
       const match = output.match(pattern);
@@ -29,12 +37,12 @@ export async function startProcess(command, args, options) {
     }, OUTPUT_TIMEOUT_MS);
   }
 
-  /** Resolves to the exit code, which is null when the signal ended the process. */
   function stop(signal = 'SIGKILL') {
     child.kill(signal);
     return exitCodePromise;
   }
 
+  onTestFinished(() => stop());
   return { waitForOutput, stop, waitForExit: () => exitCodePromise, getOutput: () => output };
 }
 

@@ -24,7 +24,10 @@ export async function startHttpStub(handleRequest) {
   return { url: `http://127.0.0.1:${server.address().port}`, requests };
 }
 
-/** Starts a server that accepts requests and never responds. */
+/**
+ * Starts a server that accepts requests and never responds.
+ * @returns {ReturnType<typeof startHttpStub>}
+ */
 export function startUnresponsiveStub() {
   return startHttpStub(() => {});
 }

@@ -1,5 +1,5 @@
 // Development entry: the production server with stand-in gateways, sample data and test logins.
-import { setInterval } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { loadDevConfig } from './devConfig.js';
 import { startDevServer } from './devServer.js';
 
@@ -21,6 +21,7 @@ async function startOrExit() {
 const { url, simulator } = await startOrExit();
 console.log(`Dev server listening on ${url}`);
 
-for await (const _ of setInterval(SIMULATOR_INTERVAL_MS)) {
+while (true) {
+  await setTimeout(SIMULATOR_INTERVAL_MS);
   await simulator.processOrders().catch((error) => console.error(`Simulator: ${error.message}`));
 }

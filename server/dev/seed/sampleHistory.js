@@ -63,6 +63,11 @@ export const SAMPLE_ORDERS = [
       vehicleClass: 'medium',
       moverCount: 2,
       comment: 'Диван разобран, посуда в коробках',
+      cargoItems: [
+        { itemId: 'sofa', name: 'Диван', count: 1 },
+        { itemId: 'washingMachine', name: 'Стиральная машина', count: 1 },
+        { itemId: 'box', name: 'Коробка', count: 8 },
+      ],
     },
     outcome: {
       status: 'completed',

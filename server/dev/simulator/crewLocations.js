@@ -22,6 +22,11 @@ const HEADING_SPAN_KM = 0.02;
  * @returns {Promise<{ workerId: string, lat: number, lon: number, heading: number, etaSeconds?: number }[]>}
  */
 export async function locateCrew(order, step, routingEngine) {
+  const locateWorker = (approach) =>
+    order.status === 'assigned' || order.status === 'en_route'
+      ? locateBeforePickup({ order, step, approach, routingEngine })
+      : locateAfterPickup(order, step);
+
   const loneMover = order.moverCount >= 2 ? order.crew.at(-1) : null;
   const vanLocation = await locateWorker(VAN_APPROACH);
   const loneMoverLocation = loneMover && (await locateWorker(LONE_MOVER_APPROACH));
@@ -29,27 +34,22 @@ export async function locateCrew(order, step, routingEngine) {
     workerId: member.id,
     ...(member === loneMover ? loneMoverLocation : vanLocation),
   }));
-
-  async function locateWorker(approach) {
-    if (order.status === 'arrived' || order.status === 'in_progress') {
-      return locateOnOrderRoute(order, step);
-    }
-    const route = await routingEngine.findRoute([getOrigin(order, approach), order.pickup]);
-    const progress = order.status === 'en_route' ? step.progress : 0;
-    const location = locateOnRoute(route, approach.lengthKm * (1 - progress));
-    return {
-      ...location,
-      etaSeconds: Math.max(location.etaSeconds, Math.round(step.remainingSeconds)),
-    };
-  }
 }
 
-function locateOnOrderRoute(order, step) {
-  const route = { polyline: order.routePolyline, durationSeconds: order.routeDurationSeconds };
-  const routeKm = order.routeDistanceMeters / 1000;
-  if (order.status === 'in_progress') return locateOnRoute(route, routeKm * (1 - step.progress));
+async function locateBeforePickup({ order, step, approach, routingEngine }) {
+  const route = await routingEngine.findRoute([getOrigin(order, approach), order.pickup]);
+  const progress = order.status === 'en_route' ? step.progress : 0;
+  const location = locateOnRoute(route, progress, approach.lengthKm);
+  // A late or waiting crew needs longer than the driving time.
+  const etaSeconds = Math.max(location.etaSeconds, Math.round(step.remainingSeconds));
+  return { ...location, etaSeconds };
+}
 
-  const { heading } = locateOnRoute(route, routeKm);
+function locateAfterPickup(order, step) {
+  const route = { polyline: order.routePolyline, durationSeconds: order.routeDurationSeconds };
+  if (order.status === 'in_progress') return locateOnRoute(route, step.progress);
+
+  const { heading } = locateOnRoute(route, 0);
   return { lat: order.pickup.lat, lon: order.pickup.lon, heading };
 }
 
@@ -63,10 +63,12 @@ function getOrigin({ pickup, orderNumber }, { lengthKm, bearingOffset }) {
   return { lat, lon };
 }
 
-// The ETA is the real driving time of the remaining distance, although the simulation is faster.
-function locateOnRoute(route, remainingKm) {
+// `progress` spans the last `maxLengthKm` of the route. The ETA is the real driving time of the
+// remaining distance, although the simulation is faster.
+function locateOnRoute(route, progress, maxLengthKm = Infinity) {
   const line = polyline.toGeoJSON(route.polyline);
   const routeKm = length(line);
+  const remainingKm = Math.min(routeKm, maxLengthKm) * (1 - progress);
   const getPoint = (offsetKm) => along(line, Math.max(0, routeKm - remainingKm + offsetKm));
 
   const [lon, lat] = getPoint(0).geometry.coordinates;

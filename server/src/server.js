@@ -27,6 +27,11 @@ const HEARTBEAT_INTERVAL_MS = 15_000;
 const CLEANUP_INTERVAL_MS = 600_000;
 // Longer than a reverse proxy's usual 60 s, so that the proxy is the one to close a connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// A stuck query or a frozen instance must not hold a connection or a row lock indefinitely.
+const DATABASE_TIMEOUTS_MS = {
+  statement_timeout: 15_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;
 
@@ -52,7 +57,7 @@ export async function startServer({ middlewares = [], ...dependencies }) {
     addResource(startPeriodicJob({ name, intervalMs, logger, task }));
 
   try {
-    const db = connectDatabase(config.databaseUrl, logger);
+    const db = connectDatabase(config.databaseUrl, logger, DATABASE_TIMEOUTS_MS);
     resources.defer(() => db.$client.end());
     await assertDatabaseReady(db);
 

@@ -36,11 +36,27 @@ function parseEnv(schema, env) {
   throw new Error(`Invalid configuration: ${problems.join('; ')}`);
 }
 
-/** @typedef {ReturnType<typeof loadConfig>} Config */
+/**
+ * @typedef {object} Config
+ * @property {string} databaseUrl
+ * @property {string} dispatchApiKey
+ * @property {string} authSecret
+ * @property {string} smsGatewayUrl
+ * @property {string} supportPhone
+ * @property {string} publicUrl
+ * @property {number} trustedProxyCount
+ * @property {string | null} valhallaUrl
+ * @property {string | null} pushGatewayUrl
+ * @property {string | null} workerAppIosUrl
+ * @property {string | null} workerAppAndroidUrl
+ * @property {string} host
+ * @property {number} port
+ */
 
 /**
  * Reads the server's configuration. Throws an error that names each missing or invalid variable.
  * @param {Record<string, string | undefined>} env
+ * @returns {Config}
  */
 export function loadConfig(env) {
   const variables = parseEnv(serverEnvSchema, env);

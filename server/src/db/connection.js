@@ -4,6 +4,11 @@ import pg from 'pg';
 /** @typedef {import('drizzle-orm/node-postgres').NodePgDatabase} Database */
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 const POOL_SIZE = 10;
 
 function createHandle(client) {
@@ -14,14 +19,15 @@ function createHandle(client) {
  * Opens a connection pool. Close it with `db.$client.end()`.
  * @param {string} databaseUrl
  * @param {import('pino').Logger} [logger]
+ * @param {pg.PoolConfig} [poolOptions]
  * @returns {Database}
  */
-export function connectDatabase(databaseUrl, logger) {
+export function connectDatabase(databaseUrl, logger, poolOptions) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    ...CONNECTION_OPTIONS,
+    ...poolOptions,
   });
 
   // An 'error' event with no listener ends the process. The pool emits it for an idle connection,

@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-// SQLSTATE: connection exception, insufficient resources, not accepting connections, shutdown.
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|55000|57P..)$/;
+// SQLSTATE: connection exception, out of resources, not accepting connections, timeout, shutdown.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|55000|57014|57P..)$/;
 const NETWORK_ERROR_CODES = [
   'EAI_AGAIN',
   'ECONNREFUSED',

@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from '../db/connection.js';
+import { CONNECTION_OPTIONS } from '../db/connection.js';
 
 const CHANNEL_NAME = 'kuzovok_events';
 const RECONNECT_DELAY_MS = 500;
-const KEEPALIVE_DELAY_MS = 10_000;
 
 /**
  * Sends events to every server instance when the transaction commits. PostgreSQL limits the JSON of
@@ -45,12 +44,7 @@ export async function startEventListener({ databaseUrl, logger, onEvent, onDisco
   }
 
   async function connectClient() {
-    const newClient = new pg.Client({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
-    });
+    const newClient = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
     const closeAfterError = (error) => {
       logger.warn({ err: error }, 'Event listener connection failed');
       newClient.end();

@@ -1,4 +1,5 @@
 export const CLOSE_CODES = {
+  policyViolation: 1008,
   serviceRestart: 1012,
   tryAgainLater: 1013,
   unauthorized: 4401,
@@ -6,6 +7,7 @@ export const CLOSE_CODES = {
 };
 
 const MAX_BUFFERED_BYTES = 64 * 1024;
+const MAX_SOCKETS_PER_SESSION = 20;
 
 // A client that stops reading is disconnected; it refetches the order when it reconnects.
 function sendMessage(socket, messageJson) {
@@ -16,11 +18,24 @@ function sendMessage(socket, messageJson) {
   }
 }
 
-/** The open sockets of one server instance, by the order that each one watches. */
+/** Keeps a socket in the set under `key` until it closes, and returns that set. */
+function indexSocket(socketsByKey, key, socket) {
+  const sockets = socketsByKey.get(key) ?? new Set();
+  socketsByKey.set(key, sockets.add(socket));
+  socket.once('close', () => {
+    sockets.delete(socket);
+    if (sockets.size === 0) {
+      socketsByKey.delete(key);
+    }
+  });
+  return sockets;
+}
+
+/** The open sockets of one server instance, by order and by session. */
 export class SocketRegistry {
   #clock;
   #socketsByOrderId = new Map();
-  #sessionIdsBySocket = new Map();
+  #socketsBySessionId = new Map();
 
   /** @param {import('../clock.js').Clock} clock */
   constructor(clock) {
@@ -33,16 +48,11 @@ export class SocketRegistry {
    * @param {{ orderId: string, sessionId: string }} subscription
    */
   addSocket(socket, { orderId, sessionId }) {
-    const orderSockets = this.#socketsByOrderId.get(orderId) ?? new Set();
-    this.#socketsByOrderId.set(orderId, orderSockets.add(socket));
-    this.#sessionIdsBySocket.set(socket, sessionId);
-    socket.once('close', () => {
-      this.#sessionIdsBySocket.delete(socket);
-      orderSockets.delete(socket);
-      if (orderSockets.size === 0) {
-        this.#socketsByOrderId.delete(orderId);
-      }
-    });
+    indexSocket(this.#socketsByOrderId, orderId, socket);
+    const sessionSockets = indexSocket(this.#socketsBySessionId, sessionId, socket);
+    for (const oldSocket of [...sessionSockets].slice(0, -MAX_SOCKETS_PER_SESSION)) {
+      oldSocket.close(CLOSE_CODES.policyViolation);
+    }
     sendMessage(socket, this.#createHeartbeatJson());
   }
 
@@ -53,7 +63,9 @@ export class SocketRegistry {
   handleEvent(eventJson) {
     const event = JSON.parse(eventJson);
     if (event.type === 'session_revoked') {
-      this.#closeSessionSockets(event.sessionId);
+      for (const socket of this.#socketsBySessionId.get(event.sessionId) ?? []) {
+        socket.close(CLOSE_CODES.unauthorized);
+      }
       return;
     }
     for (const socket of this.#socketsByOrderId.get(event.orderId) ?? []) {
@@ -63,24 +75,20 @@ export class SocketRegistry {
 
   sendHeartbeats() {
     const heartbeatJson = this.#createHeartbeatJson();
-    for (const socket of this.#sessionIdsBySocket.keys()) {
+    for (const socket of this.#listSockets()) {
       sendMessage(socket, heartbeatJson);
     }
   }
 
   /** @param {number} closeCode */
   closeSockets(closeCode) {
-    for (const socket of this.#sessionIdsBySocket.keys()) {
+    for (const socket of this.#listSockets()) {
       socket.close(closeCode);
     }
   }
 
-  #closeSessionSockets(revokedSessionId) {
-    for (const [socket, sessionId] of this.#sessionIdsBySocket) {
-      if (sessionId === revokedSessionId) {
-        socket.close(CLOSE_CODES.unauthorized);
-      }
-    }
+  #listSockets() {
+    return [...this.#socketsByOrderId.values()].flatMap((sockets) => [...sockets]);
   }
 
   #createHeartbeatJson() {

@@ -5,9 +5,15 @@ import { showTrackingPage } from '../controllers/trackingPageController.js';
 const ASSETS_URL = new URL('../trackingPage/assets', import.meta.url);
 const FONT_URL = new URL('.', import.meta.resolve('@fontsource-variable/onest/index.css'));
 
+function serveDirectory(directoryUrl) {
+  return express.static(fileURLToPath(directoryUrl), {
+    setHeaders: (res) => res.setHeader('Cache-Control', 'public, max-age=3600'),
+  });
+}
+
 /** The public HTML page behind a tracking link. It is not part of the OpenAPI document. */
 export const trackingPageRouter = express
   .Router({ strict: true })
-  .use('/track/assets/onest', express.static(fileURLToPath(FONT_URL)))
-  .use('/track/assets', express.static(fileURLToPath(ASSETS_URL)))
+  .use('/track/assets/onest', serveDirectory(FONT_URL))
+  .use('/track/assets', serveDirectory(ASSETS_URL))
   .get('/track/:token', showTrackingPage);

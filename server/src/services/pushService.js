@@ -1,7 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
+import { runTransaction } from '../db/connection.js';
 import { devices } from '../models/device.js';
 import { formatStatusPush } from '../texts/pushTexts.js';
 import { getOrder } from './order/orderQueries.js';
+import { lockSession } from './sessionService.js';
 
 /** @import { Context } from '../app.js' */
 /** @import { Database } from '../db/connection.js' */
@@ -13,15 +15,18 @@ import { getOrder } from './order/orderQueries.js';
  * @param {{ token: string, platform: string, locale: string }} device
  * @returns {Promise<void>}
  */
-export async function registerDevice(db, session, device) {
+export function registerDevice(db, session, device) {
   const values = { ...device, sessionId: session.id, customerId: session.customerId };
-  await db
-    .insert(devices)
-    .values(values)
-    .onConflictDoUpdate({ target: devices.token, set: values });
-  await db
-    .delete(devices)
-    .where(and(eq(devices.sessionId, session.id), ne(devices.token, device.token)));
+  return runTransaction(db, async (tx) => {
+    await lockSession(tx, session.id);
+    await tx
+      .insert(devices)
+      .values(values)
+      .onConflictDoUpdate({ target: devices.token, set: values });
+    await tx
+      .delete(devices)
+      .where(and(eq(devices.sessionId, session.id), ne(devices.token, device.token)));
+  });
 }
 
 /**

@@ -3,6 +3,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 import { runTransaction } from '../db/connection.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
 import { addMinutes, MINUTES_PER_DAY, MS_PER_HOUR } from '../domain/time.js';
+import { ApiError } from '../errors.js';
 import { customers } from '../models/customer.js';
 import { sessions } from '../models/session.js';
 import { publishEvents } from '../realtime/eventChannel.js';
@@ -73,6 +74,23 @@ export async function resumeSession({ db, clock }, token) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.id));
   }
   return session;
+}
+
+/**
+ * Keeps a session from being revoked until the transaction ends. Throws if it already was.
+ * @param {Database} tx
+ * @param {string} sessionId
+ * @returns {Promise<void>}
+ */
+export async function lockSession(tx, sessionId) {
+  const [session] = await tx
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sessionId))
+    .for('update');
+  if (!session) {
+    throw new ApiError('unauthorized', 'The session has been revoked');
+  }
 }
 
 async function revokeMatchingSessions(tx, condition) {

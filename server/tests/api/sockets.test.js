@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createCustomer, signIn } from '../support/accounts.js';
+import { runConcurrently } from '../support/concurrency.js';
 import {
   advanceOrder,
   createOrderInStatus,
@@ -140,6 +141,16 @@ describe('access', () => {
     await customer.client[method](path).expect(204);
 
     expect(await connection.closeCode).toBe(4401);
+  });
+
+  it("closes a session's oldest socket when it opens its 21st", async () => {
+    const { customer, order, connection } = await watchOrderInStatus('searching');
+
+    await runConcurrently(20, () =>
+      openSocket(server, { token: customer.token, orderId: order.id }),
+    );
+
+    expect(await connection.closeCode).toBe(1008);
   });
 
   it('stays open when another session of the customer signs out', async () => {

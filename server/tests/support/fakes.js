@@ -2,7 +2,10 @@ import polyline from '@mapbox/polyline';
 
 const START_TIME = '2027-03-01T09:00:00.000Z';
 
-/** Returns a clock that stands at 2027-03-01T09:00:00Z until it is advanced. */
+/**
+ * Returns a clock that stands at 2027-03-01T09:00:00Z until it is advanced.
+ * @returns {{ getCurrentTime: () => Date, advance: Function, reset: Function }}
+ */
 export function createFakeClock() {
   let timeMs = Date.parse(START_TIME);
   return {
@@ -16,7 +19,10 @@ export function createFakeClock() {
   };
 }
 
-/** Returns an SMS gateway that records what it is given in `messages`. */
+/**
+ * Returns an SMS gateway that records what it is given in `messages`.
+ * @returns {{ messages: object[], sendSms: Function }}
+ */
 export function createFakeSmsGateway() {
   const messages = [];
   return {
@@ -27,7 +33,10 @@ export function createFakeSmsGateway() {
   };
 }
 
-/** Returns a push gateway that records what it is given in `messages`. */
+/**
+ * Returns a push gateway that records what it is given in `messages`.
+ * @returns {{ messages: object[], sendPush: Function }}
+ */
 export function createFakePushGateway() {
   const messages = [];
   return {
@@ -39,7 +48,10 @@ export function createFakePushGateway() {
   };
 }
 
-/** Returns a routing engine for which every route is 6 km long and takes 14 minutes. */
+/**
+ * Returns a routing engine for which every route is 6 km long and takes 14 minutes.
+ * @returns {{ findRoute: Function }}
+ */
 export function createFakeRoutingEngine() {
   return {
     findRoute: async (points) => ({

@@ -7,6 +7,7 @@ import { WebSocket } from 'ws';
  * when it closes.
  * @param {import('./testServer.js').TestServer} server
  * @param {{ token: string, orderId: string }} subscription
+ * @returns {Promise<{ socket: WebSocket, events: object[], closeCode: Promise<number>, waitForEvents: Function }>}
  */
 export async function openSocket(server, { token, orderId }) {
   const socket = new WebSocket(`${server.url}/ws?orderId=${orderId}`, ['bearer', token]);

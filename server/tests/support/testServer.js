@@ -8,9 +8,23 @@ import { createFakeClock, createFakeRoutingEngine, createFakeSmsGateway } from '
 import { createResponseValidators } from './responseValidation.js';
 import { TEST_ENV } from './testEnv.js';
 
-/** @typedef {Awaited<ReturnType<typeof startTestServer>>} TestServer */
+/** @import { Agent } from 'supertest' */
 
-/** Creates a migrated database that holds the cities and nothing else. */
+/**
+ * The arguments and the result of `startServer`, with these additions.
+ * @typedef {object} TestServer
+ * @property {string} url
+ * @property {string[]} logLines
+ * @property {Agent} publicClient
+ * @property {Agent} dispatchClient
+ * @property {(token: string) => Agent} createClient
+ * @property {() => void} assertValidResponses
+ */
+
+/**
+ * Creates a migrated database that holds the cities and nothing else.
+ * @returns {ReturnType<typeof createDatabase>}
+ */
 export function createMigratedDatabase() {
   return createDatabase(`template ${inject('templateDatabaseName')}`);
 }
@@ -21,6 +35,7 @@ export function createMigratedDatabase() {
  * @param {object} options Any other property replaces that argument of `startServer`.
  * @param {string} options.databaseUrl
  * @param {Record<string, string>} [options.env]
+ * @returns {Promise<TestServer>}
  */
 export async function startTestServer({ databaseUrl, env, ...overrides }) {
   const logLines = [];

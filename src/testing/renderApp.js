@@ -5,9 +5,9 @@ import { act, cleanup, render, userEvent } from '@testing-library/react-native';
 import App from '../../App';
 import { apiClient } from '../api/client';
 import { queryClient } from '../api/queryClient';
-import { i18n } from '../i18n';
 import { deleteDraft, updateDraft } from '../stores/draftStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { setLanguage } from '../stores/settingsStore';
 import { createFakeApi } from './fakeApi';
 import { createFakeServices } from './fakeServices';
 import FakeWebSocket from './FakeWebSocket';
@@ -23,7 +23,7 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   deleteDraft();
   await AsyncStorage.clear();
-  await i18n.changeLanguage('en');
+  await setLanguage('en');
 });
 
 afterEach(async () => {

@@ -99,10 +99,14 @@ const createStyles = (colors) =>
       flex: 1,
       paddingHorizontal: 10,
       paddingVertical: 7,
-      borderWidth: 1.5,
+      borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radii.card,
     },
-    selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryMuted },
+    selectedCard: {
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryMuted,
+      boxShadow: `0 0 0 1px ${colors.primary}`,
+    },
     priceSkeleton: { paddingVertical: 3 },
   });

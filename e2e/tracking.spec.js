@@ -101,7 +101,7 @@ test('cancelling is free once the promised arrival time has passed', async ({ ap
   await expect(page.getByText(/^Promised by\s\d\d:\d\d/)).toBeVisible();
 
   await devServer.advanceClock({ minutes: 30 });
-  await expect(page.getByRole('button', { name: /we are late.*Call support/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /we are late.*Call\ssupport/ })).toBeVisible();
   await page.getByRole('button', { name: 'Cancel', exact: true }).click();
   await page.getByRole('button', { name: 'Cancel order' }).click();
 

@@ -12,14 +12,6 @@ export function isCrewApproaching(order) {
 
 /**
  * @param {Order} order
- * @returns {boolean} Whether the order's time is being billed.
- */
-export function isCrewWorking(order) {
-  return order.status === 'arrived' || order.status === 'in_progress';
-}
-
-/**
- * @param {Order} order
  * @returns {boolean}
  */
 export function hasCrewWithdrawn(order) {
@@ -42,6 +34,6 @@ export function isCrewLate(order, nowMs) {
  * @returns {number} The half hours begun since the crew arrived; 0 unless it is working.
  */
 export function countBillingSteps(order, nowMs) {
-  if (!isCrewWorking(order)) return 0;
+  if (!order.accruedCost) return 0;
   return Math.ceil((nowMs - Date.parse(order.statusTimes.arrived)) / BILLING_STEP_MS);
 }

@@ -9,7 +9,6 @@ import { useServerTimeSelector } from '../../hooks/useServerTimeSelector';
 import { formatDuration, formatHours, formatRub } from '../../i18n/format';
 import { formatTime } from '../../i18n/formatDate';
 import { spacing } from '../../theme';
-import { formatExtraHalfHour } from './formatExtraHalfHour';
 import InsetCard from './InsetCard';
 
 /** @import { City, Order } from '../../api/schema' */
@@ -30,6 +29,10 @@ export default function AccruedCostCard({ order, city }) {
     hours: formatHours(billableHours),
     time: formatTime(addMinutes(arrivedAt, includedMinutes), city),
   });
+  const extraText = t('activeOrder.work.extraHalfHour', {
+    amount: formatRub(order.extraHalfHourRub),
+    context: order.discountPercent > 0 ? 'discounted' : undefined,
+  });
 
   return (
     <InsetCard>
@@ -39,7 +42,7 @@ export default function AccruedCostCard({ order, city }) {
       </View>
       <ProgressBar fraction={elapsedMinutes / includedMinutes} height={6} />
       <Text variant="caption" color="textSecondary">
-        {includedText} {formatExtraHalfHour(order)}
+        {`${includedText}\n${extraText}`}
       </Text>
     </InsetCard>
   );

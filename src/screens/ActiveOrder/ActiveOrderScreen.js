@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 
 import { createOrderQuery } from '../../api/orderQueries';
 import OrderFallback from './OrderFallback';
@@ -17,13 +17,20 @@ export default function ActiveOrderScreen({ navigation, route }) {
   const order = query.data;
   const isFinished = order?.status === 'completed' || order?.status === 'cancelled';
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isFinished) navigation.replace('OrderDetails', { orderId });
-    }, [isFinished, navigation, orderId]),
-  );
+  useEffect(() => {
+    if (isFinished) replaceWithDetails(navigation, orderId);
+  }, [isFinished, navigation, orderId]);
 
   if (!order) return <OrderFallback query={query} />;
   if (isFinished) return <TrackerSkeleton />;
   return <OrderTracker key={orderId} order={order} />;
+}
+
+function replaceWithDetails(navigation, orderId) {
+  if (navigation.isFocused()) {
+    navigation.replace('OrderDetails', { orderId });
+  } else {
+    // The details are already open above. With `target`, the pop removes this screen and not them.
+    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
+  }
 }

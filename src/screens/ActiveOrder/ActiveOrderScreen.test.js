@@ -115,8 +115,8 @@ describe('with a crew', () => {
   });
 
   it.each([
-    [0, 'Includes 2 h, until 16:00. Each further half hour is 1,000 ₽.'],
-    [10, 'Includes 2 h, until 16:00. Each further half hour is 1,000 ₽ before the discount.'],
+    [0, 'Includes 2 h, until 16:00 Each further half hour is 1,000 ₽'],
+    [10, 'Includes 2 h, until 16:00 Each further half hour is 1,000 ₽ before the discount'],
   ])(
     'prices a further half hour with a discount of %i%%',
     async (discountPercent, expectedText) => {
@@ -132,6 +132,16 @@ describe('with a crew', () => {
     await server.publishOrder(createCompletedOrder());
 
     expect(screen.getByRole('heading', { name: 'Order No. 1048' })).toBeVisible();
+  });
+
+  it('leaves the stack when the order is completed under its open details', async () => {
+    const { server, user } = await renderActiveOrder(createCrewOrder('in_progress'));
+    await user.press(screen.getByRole('button', { name: 'Details' }));
+    await server.publishOrder(createCompletedOrder());
+
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(screen.getByRole('tab', { name: /Home/ })).toBeSelected();
   });
 });
 

@@ -9,14 +9,13 @@ import { spacing } from '../../theme';
 import CrewLocationNotes from './CrewLocationNotes';
 
 /**
- * The crew's names. Once the crew has arrived, this row also names the van.
+ * The crew's names. During the work, when there is no vehicle card, also the van's.
  * @param {{ order: import('../../api/schema').Order }} props
  */
 export default function CrewSummary({ order }) {
   const { t } = useTranslation();
   const [driver, ...movers] = order.crew;
   const moverNames = movers.map((mover) => mover.displayName).join(', ');
-  const isApproaching = isCrewApproaching(order);
 
   return (
     <View style={styles.summary}>
@@ -38,14 +37,14 @@ export default function CrewSummary({ order }) {
           <Text variant="caption" color="textSecondary">
             {t('activeOrder.crew.movers', { count: movers.length, names: moverNames })}
           </Text>
-          {!isApproaching && (
+          {order.status === 'in_progress' && (
             <Text variant="caption" color="textSecondary">
               {[driver.vehicleModel, driver.vehiclePlate].filter(Boolean).join(' · ')}
             </Text>
           )}
         </View>
       </View>
-      {isApproaching && <CrewLocationNotes order={order} />}
+      {isCrewApproaching(order) && <CrewLocationNotes order={order} />}
     </View>
   );
 }

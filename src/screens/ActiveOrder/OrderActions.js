@@ -73,5 +73,5 @@ export default function OrderActions({ order, onOpenDetails, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', marginHorizontal: -spacing.md, marginTop: spacing.xs },
+  actions: { flexDirection: 'row', marginHorizontal: -spacing.md, marginTop: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,6 @@ import MapSheetLayout from '../../components/MapSheetLayout';
 import { spacing } from '../../theme';
 import ArrivalPanel from './ArrivalPanel';
 import CancelSheet from './CancelSheet';
-import DetailsSheet from './DetailsSheet';
 import NoCrewActions from './NoCrewActions';
 import NoCrewPanel from './NoCrewPanel';
 import OrderActions from './OrderActions';
@@ -16,6 +16,9 @@ import SearchPanel from './SearchPanel';
 import TopBar from './TopBar';
 import { useAmountRefetch } from './useAmountRefetch';
 import WorkPanel from './WorkPanel';
+
+// Room for the van, its label and the pickup on a small phone.
+const MIN_CREW_MAP_HEIGHT = 170;
 
 const PANEL_BY_STATUS = {
   created: ScheduledPanel,
@@ -32,15 +35,15 @@ const PANEL_BY_STATUS = {
  * @param {{ order: import('../../api/schema').Order }} props
  */
 export default function OrderTracker({ order }) {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [isFollowing, setIsFollowing] = useState(true);
-  const [openSheetName, setOpenSheetName] = useState(null);
+  const [isCancelling, setIsCancelling] = useState(false);
   useAmountRefetch(order);
 
   const Panel = PANEL_BY_STATUS[order.status];
-  const openDetails = () => setOpenSheetName('details');
-  const openCancellation = () => setOpenSheetName('cancel');
-  const closeSheet = () => setOpenSheetName(null);
+  const hasSearchFailed = order.status === 'no_crew';
+  const openDetails = () => navigation.navigate('OrderDetails', { orderId: order.id });
 
   return (
     <>
@@ -61,23 +64,27 @@ export default function OrderTracker({ order }) {
           />
         }
         footer={
-          order.status === 'no_crew' ? (
+          hasSearchFailed ? (
             <NoCrewActions order={order} />
           ) : (
-            <OrderActions order={order} onOpenDetails={openDetails} onCancel={openCancellation} />
+            <OrderActions
+              order={order}
+              onOpenDetails={openDetails}
+              onCancel={() => setIsCancelling(true)}
+            />
           )
         }
+        minMapHeight={order.crew.length > 0 ? MIN_CREW_MAP_HEIGHT : 0}
         bottomInset={insets.bottom}
       >
         <View style={styles.panel}>
           <Panel order={order} onOpenDetails={openDetails} />
         </View>
       </MapSheetLayout>
-      <DetailsSheet order={order} isVisible={openSheetName === 'details'} onClose={closeSheet} />
       <CancelSheet
         order={order}
-        isVisible={openSheetName === 'cancel' && order.status !== 'no_crew'}
-        onClose={closeSheet}
+        isVisible={isCancelling && !hasSearchFailed}
+        onClose={() => setIsCancelling(false)}
       />
     </>
   );

@@ -27,7 +27,7 @@ export default function PanelHeading({ title, subtitle, city, trailing }) {
         {subtitle}
       </Text>
       {timezoneLabel && (
-        <Text variant="caption" weight="medium" color="info">
+        <Text variant="caption" weight="semibold" color="textSecondary">
           {timezoneLabel}
         </Text>
       )}

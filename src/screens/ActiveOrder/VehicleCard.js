@@ -12,8 +12,8 @@ import InsetCard from './InsetCard';
 import VehiclePlate from './VehiclePlate';
 
 /**
- * The van to look out for, above the estimate, which opens the details.
- * @param {{ order: import('../../api/schema').Order, onOpenDetails: () => void }} props
+ * The van to look out for. With `onOpenDetails`, a row with the estimate follows.
+ * @param {{ order: import('../../api/schema').Order, onOpenDetails?: () => void }} props
  */
 export default function VehicleCard({ order, onOpenDetails }) {
   const { t } = useTranslation();
@@ -30,14 +30,18 @@ export default function VehicleCard({ order, onOpenDetails }) {
         </View>
         <VehicleImage vehicleClass={order.vehicleClass} width={104} />
       </View>
-      <Divider />
-      <Touchable onPress={onOpenDetails} style={styles.detailsRow}>
-        <Text variant="callout" weight="medium" style={styles.detailsLabel}>
-          {t('activeOrder.details.title')}
-        </Text>
-        <Text weight="extrabold">≈ {formatRub(order.estimateRub)}</Text>
-        <Icon name="chevron-forward" size={16} color="textSecondary" />
-      </Touchable>
+      {onOpenDetails && (
+        <>
+          <Divider />
+          <Touchable onPress={onOpenDetails} style={styles.detailsRow}>
+            <Text variant="callout" weight="medium" style={styles.detailsLabel}>
+              {t('activeOrder.details')}
+            </Text>
+            <Text weight="extrabold">≈ {formatRub(order.estimateRub)}</Text>
+            <Icon name="chevron-forward" size={16} color="textSecondary" />
+          </Touchable>
+        </>
+      )}
     </InsetCard>
   );
 }

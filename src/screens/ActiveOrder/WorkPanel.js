@@ -6,6 +6,7 @@ import { formatTime } from '../../i18n/formatDate';
 import AccruedCostCard from './AccruedCostCard';
 import CrewSummary from './CrewSummary';
 import PanelHeading from './PanelHeading';
+import VehicleCard from './VehicleCard';
 
 /**
  * The order from the crew's arrival on.
@@ -24,6 +25,7 @@ export default function WorkPanel({ order }) {
         city={city}
       />
       <OrderSteps status={order.status} />
+      {order.status === 'arrived' && <VehicleCard order={order} />}
       <AccruedCostCard order={order} city={city} />
       <CrewSummary order={order} />
     </>

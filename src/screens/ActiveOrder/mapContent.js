@@ -1,5 +1,6 @@
 import { createStopPins } from '../../components/stopPins';
 import { getEtaMinutes, partitionMovers } from '../../domain/crewTracking';
+import { calculateDistanceMeters } from '../../domain/distance';
 import { isCrewApproaching } from '../../domain/orderProgress';
 import { i18n } from '../../i18n';
 import { formatDuration } from '../../i18n/format';
@@ -8,6 +9,8 @@ import { decodePolyline } from '../../services/map/geometry';
 /** @import { Order } from '../../api/schema' */
 /** @import { LiveCrewMember } from '../../domain/crewTracking' */
 /** @import { MapProps } from '../../services/map/mapProps' */
+
+const MARKER_OVERLAP_METERS = 80;
 
 /**
  * Chooses what the map shows in the order's status.
@@ -29,6 +32,12 @@ export function createMapContent(order, crew, approachPolyline) {
   }
   if (isCrewApproaching(order)) {
     return addCamera({ pins: [pickupPin], workers, routePolyline: approachPolyline });
+  }
+  if (order.status === 'arrived') {
+    const isPinCovered = workers.some(
+      (worker) => calculateDistanceMeters(worker, pickupPin) < MARKER_OVERLAP_METERS,
+    );
+    return addCamera({ pins: isPinCovered ? [] : [pickupPin], workers });
   }
   return addCamera({ pins, workers, routePolyline: order.routePolyline });
 }

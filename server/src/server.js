@@ -27,9 +27,10 @@ const HEARTBEAT_INTERVAL_MS = 15_000;
 const CLEANUP_INTERVAL_MS = 600_000;
 // Longer than a reverse proxy's usual 60 s, so that the proxy is the one to close a connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-// A stuck query or a frozen instance must not hold a connection or a row lock indefinitely.
+// A slow query, a silent network or a frozen instance must not hold a connection or a lock forever.
 const DATABASE_TIMEOUTS_MS = {
-  statement_timeout: 15_000,
+  statement_timeout: 8000,
+  query_timeout: 10_000,
   idle_in_transaction_session_timeout: 30_000,
 };
 const SHUTDOWN_TIMEOUT_MS = 10_000;

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { isDatabaseUnavailableError } from './errors.js';
 
 /** @typedef {import('drizzle-orm/node-postgres').NodePgDatabase} Database */
 
@@ -49,9 +50,13 @@ export function connectDatabase(databaseUrl, logger, poolOptions) {
  */
 export async function runTransaction(db, callback) {
   const client = await db.$client.connect();
+  let isConnectionBroken = false;
   try {
     return await createHandle(client).transaction(callback);
+  } catch (error) {
+    isConnectionBroken = isDatabaseUnavailableError(error);
+    throw error;
   } finally {
-    client.release();
+    client.release(isConnectionBroken);
   }
 }

@@ -13,7 +13,7 @@ const NETWORK_ERROR_CODES = [
 ];
 // node-postgres raises these without a code.
 const DRIVER_MESSAGE_PATTERN =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^Query read timeout|^timeout exceeded when trying to connect|is not queryable$/;
 
 /**
  * Returns the driver's error from inside Drizzle's, whose message lists the query parameters.

@@ -4,6 +4,7 @@ import { CONNECTION_OPTIONS } from '../db/connection.js';
 
 const CHANNEL_NAME = 'kuzovok_events';
 const RECONNECT_DELAY_MS = 500;
+const PROBE_INTERVAL_MS = 5000;
 
 /**
  * Sends events to every server instance when the transaction commits. PostgreSQL limits the JSON of
@@ -44,11 +45,21 @@ export async function startEventListener({ databaseUrl, logger, onEvent, onDisco
   }
 
   async function connectClient() {
-    const newClient = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
+    const newClient = new pg.Client({
+      connectionString: databaseUrl,
+      ...CONNECTION_OPTIONS,
+      query_timeout: PROBE_INTERVAL_MS,
+    });
     const closeAfterError = (error) => {
       logger.warn({ err: error }, 'Event listener connection failed');
       newClient.end();
     };
+    // An idle listener cannot tell a silent network from an absence of events without a query.
+    const probeTimer = setInterval(
+      () => newClient.query('select 1').catch(closeAfterError),
+      PROBE_INTERVAL_MS,
+    );
+    newClient.once('end', () => clearInterval(probeTimer));
     newClient.on('notification', ({ payload }) => onEvent(payload));
     newClient.on('error', closeAfterError);
     newClient.once('end', scheduleReconnect);

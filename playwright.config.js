@@ -14,7 +14,7 @@ module.exports = defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    baseURL: process.env.PREVIEW_URL,
+    baseURL: process.env.PREVIEW_URL ?? process.env.E2E_EXPORT_URL,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },

@@ -9,7 +9,7 @@ module.exports = defineConfig(baseConfig, {
   timeout: 300_000,
   use: {
     locale: 'ru-RU',
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     safeAreaInsets: { top: 47, bottom: 34 },
     // Looping animations are then captured at the same frame in every run.
     contextOptions: { reducedMotion: 'reduce' },

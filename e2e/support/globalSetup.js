@@ -70,7 +70,9 @@ export default async function startServers(config) {
 
   const resources = new AsyncDisposableStack();
   try {
-    process.env.PREVIEW_URL ??= await servePreviewExport(resources);
+    if (process.env.PREVIEW_URL === undefined) {
+      process.env.E2E_EXPORT_URL = await servePreviewExport(resources);
+    }
     process.env.E2E_API_URL = await startDevServer(resources, logPath);
   } catch (error) {
     await resources.disposeAsync();

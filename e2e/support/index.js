@@ -42,6 +42,10 @@ export const test = baseTest.extend({
 
   app: async ({ page, baseURL, apiProxy, safeAreaInsets, scenario }, use) => {
     await setScenario(scenario);
+    if (process.env.PREVIEW_URL) {
+      // Disconnects Metro's hot reloading, so that editing a file does not affect a running test.
+      await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+    }
     await use(new PreviewApp({ page, previewUrl: baseURL, apiUrl: apiProxy.url, safeAreaInsets }));
   },
 

@@ -23,9 +23,9 @@ const LOCALES = [
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'kuzovok-prebuild-'));
 const androidDirectory = path.join(projectDirectory, 'android/app/src/main');
 
-function runExpo(args, cwd) {
+function runNpx(args, cwd = ROOT_DIRECTORY) {
   const env = { ...process.env, ...OFFLINE_EXPO_ENV, CI: '1' };
-  execFileSync('npx', ['expo', ...args], { cwd, env, stdio: 'pipe', encoding: 'utf8' });
+  return execFileSync('npx', args, { cwd, env, stdio: 'pipe', encoding: 'utf8' });
 }
 
 function readIosFile(relativePath) {
@@ -64,13 +64,13 @@ before(() => {
     path.join(ROOT_DIRECTORY, 'node_modules'),
     path.join(projectDirectory, 'node_modules'),
   );
-  runExpo(['prebuild', '--no-install'], projectDirectory);
+  runNpx(['expo', 'prebuild', '--no-install'], projectDirectory);
 });
 
 after(() => fs.rmSync(projectDirectory, { recursive: true }));
 
 it('has the package versions that the Expo SDK expects', () => {
-  assert.doesNotThrow(() => runExpo(['install', '--check'], ROOT_DIRECTORY));
+  assert.doesNotThrow(() => runNpx(['expo', 'install', '--check']));
 });
 
 describe('Android project', () => {
@@ -117,6 +117,18 @@ describe('Android project', () => {
 });
 
 describe('iOS project', () => {
+  // toastify-react-native depends on it, and its pod copies every icon font into the app.
+  it('does not link react-native-vector-icons', () => {
+    const output = runNpx([
+      'expo-modules-autolinking',
+      'react-native-config',
+      '--platform=ios',
+      '--json',
+    ]);
+
+    assert.equal(JSON.parse(output).dependencies['react-native-vector-icons'], undefined);
+  });
+
   it('declares only the required usage descriptions', () => {
     assert.deepEqual(readIosFile('Kuzovok/Info.plist').match(/NS\w+UsageDescription/g), [
       'NSLocalNetworkUsageDescription',

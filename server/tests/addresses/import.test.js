@@ -45,7 +45,11 @@ describe('file formats', () => {
       'semicolons and decimal commas',
       'locality;street;house;lat;lon\nКазань;улица Баумана;19;55,79;49,115',
     ],
-    ['tabs', formatCsv(BAUMANA_LINE).replaceAll(',', '\t')],
+    ['mixed line ends', formatCsv(`${PUSHKINA_LINE}\r\n${BAUMANA_LINE}`).replace('\n', '\r')],
+    [
+      'tabs, beyond the lines that can hold the header',
+      formatCsv(...Array(30).fill(BAUMANA_LINE)).replaceAll(',', '\t'),
+    ],
     ['a header in another case', `Locality, STREET ,House,Lat,Lon\n${BAUMANA_LINE}`],
     [
       'reordered and extra columns',
@@ -97,8 +101,9 @@ describe('file formats', () => {
   it.each([
     ['Казань,улица Мира,,55.79,49.1', 'house "" has no number'],
     ['Казань,улица Мира,01.фев,55.79,49.1', 'house "01.фев" is a date; format the column as text'],
-    ['Казань,улица Мира,1,,49.1', 'lat "" is not a number from -90 to 90'],
-    ['Казань,улица Мира,1,55.79,490', 'lon "490" is not a number from -180 to 180'],
+    ['Казань,улица Мира,1,,49.1', 'lat "" is not a decimal number from -90 to 90'],
+    ['Казань,улица Мира,1,55.79,490', 'lon "490" is not a decimal number from -180 to 180'],
+    ['Казань,,1,55.79,49.1', 'street is empty'],
     [',,1,55.79,49.1', 'street "" and locality are empty'],
     ['Казань,Ми\0ра,1,55.79,49.1', 'street "Ми\\u0000ра" contains a control character'],
     ['Казань,улица Мира,1,55,79,49,1', '7 values for 5 columns; quote values that contain ","'],

@@ -79,6 +79,7 @@ export function createStreetTerms({ name, locality, isSuburban }, city) {
     ...formatTerms(city.id, 'typo', words.flatMap(listTypoVariants)),
     ...formatTerms(city.id, 'number', listNumbers(tokens)),
     ...formatTerms(city.id, 'locality', localityWords.flatMap(listPrefixes)),
+    ...formatTerms(city.id, 'locality', localityWords.flatMap(listTypoVariants)),
     ...formatTerms(city.id, 'type', listRareTypes(distinctiveTokens)),
     ...formatTerms(city.id, 'start', isSuburban ? [] : listStarts(tokens, 'word')),
   ];
@@ -97,7 +98,9 @@ export function createTermLookups(interpretations, cityId) {
   const tokensBesideHouse = listNameTokens(interpretations.filter(({ house }) => house));
   const tokens = hasWords(tokensBesideHouse) ? tokensBesideHouse : listNameTokens(interpretations);
   // Without other words, «пер» can be the start of «Первомайская».
-  const words = hasWords(tokens) ? listWords(tokens) : tokens.map((token) => token.text);
+  const words = hasWords(tokens)
+    ? listWords(tokens)
+    : tokens.filter((token) => !isNumericToken(token)).map((token) => token.text);
   const starts = tokens.some(isSignificantToken) ? [] : listStarts(tokens, 'letter');
 
   const createLookup = (field, values) => ({
@@ -108,7 +111,7 @@ export function createTermLookups(interpretations, cityId) {
     ...[...new Set(words)].flatMap((word) => [
       createLookup('prefix', [word.slice(0, MAX_PREFIX_LENGTH)]),
       createLookup('typo', listTypoVariants(word)),
-      createLookup('locality', [word.slice(0, MAX_PREFIX_LENGTH)]),
+      createLookup('locality', [word.slice(0, MAX_PREFIX_LENGTH), ...listTypoVariants(word)]),
     ]),
     ...[...new Set(listNumbers(tokens))].map((number) => createLookup('number', [number])),
     ...[...new Set(listRareTypes(tokens))].map((type) => createLookup('type', [type])),

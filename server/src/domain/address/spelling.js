@@ -34,10 +34,6 @@ const LATIN_SEQUENCES = [
   [/['’]/g, ''],
 ];
 
-function mapCharacters(text, characterMap) {
-  return Array.from(text, (character) => characterMap.get(character) ?? character).join('');
-}
-
 /** Stress marks, invisible characters, and characters that take two UTF-16 code units. */
 const IGNORED_CHARACTERS = /[\p{M}\p{Cf}\u{10000}-\u{10FFFF}]/gu;
 

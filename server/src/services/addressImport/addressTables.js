@@ -3,7 +3,7 @@ import { houses, streets } from '../../models/address.js';
 
 /** @import { Database } from '../../db/connection.js' */
 
-// Rows are passed as one JSON parameter, which is several times faster than a VALUES list.
+// Rows are passed as one JSON parameter, so a batch does not build a VALUES list of thousands.
 
 /**
  * Makes concurrent imports run one after another. Searches do not take this lock.

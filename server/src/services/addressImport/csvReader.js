@@ -15,6 +15,7 @@ function parseFile(filePath, options) {
   const parser = parse({
     bom: true,
     info: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     ...options,
@@ -24,12 +25,11 @@ function parseFile(filePath, options) {
 
 async function findHeader(filePath) {
   for (const delimiter of DELIMITERS) {
-    const lines = parseFile(filePath, {
+    for await (const { record, info } of parseFile(filePath, {
       delimiter,
-      to_line: MAX_HEADER_LINE,
       skip_records_with_error: true,
-    });
-    for await (const { record, info } of lines) {
+    })) {
+      if (info.lines > MAX_HEADER_LINE) break;
       const names = record.map((name) => name.trim().toLowerCase());
       if (COLUMN_NAMES.every((name) => names.includes(name))) {
         return { delimiter, names, line: info.lines };

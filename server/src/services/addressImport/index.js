@@ -34,7 +34,7 @@ async function* readRecords(filePath) {
 }
 
 function isInServiceArea(city, point) {
-  // Latitude alone rules out most cities, which halves the time of an import.
+  // Latitude alone rules out most cities, at a fraction of the cost of classifyPoint.
   const [, minLat, , maxLat] = city.bbox;
   const isAtCityLatitude =
     (point.lat >= minLat && point.lat <= maxLat) ||
@@ -42,13 +42,23 @@ function isInServiceArea(city, point) {
   return isAtCityLatitude && classifyPoint(city, point).inServiceArea;
 }
 
+function assignCities(record, cities) {
+  const { row, cause } = validateRecord(record);
+  if (cause) return { cause };
+  const rowCities = cities.filter((city) => isInServiceArea(city, row));
+  if (rowCities.length === 0) return { cause: OUTSIDE_SERVICE_AREAS };
+  // A village can number its houses without streets, but a city cannot.
+  if (!row.street && rowCities.some((city) => city.name === row.locality))
+    return { cause: 'street is empty' };
+  return { row, rowCities };
+}
+
 async function* readAcceptedRows(filePath, cities, { onRejection, onProgress }) {
   let rowCount = 0;
   let acceptedCount = 0;
   for await (const record of readRecords(filePath)) {
-    const { row, cause = OUTSIDE_SERVICE_AREAS } = validateRecord(record);
-    const rowCities = row ? cities.filter((city) => isInServiceArea(city, row)) : [];
-    if (rowCities.length === 0) {
+    const { row, rowCities, cause } = assignCities(record, cities);
+    if (cause) {
       onRejection?.({ filePath, position: record.position, cause });
     } else {
       acceptedCount += 1;

@@ -6,7 +6,7 @@ import { exportOsmFeatures } from './osmiumExport.js';
 /** @import { SourceRecord } from './recordValidator.js' */
 
 const SETTLEMENT_TYPES = ['city', 'town', 'village', 'hamlet'];
-const DISTRICT_TYPES = ['suburb', 'quarter', 'neighbourhood', 'allotments'];
+const DISTRICT_TYPES = ['suburb', 'allotments'];
 
 /** How far a settlement mapped only as a point is taken to extend: about 1.5 km. */
 const SETTLEMENT_POINT_MARGIN_DEGREES = 0.02;

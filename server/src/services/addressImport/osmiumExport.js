@@ -24,7 +24,7 @@ async function* readOsmiumLines(osmiumArguments) {
     for await (const chunk of child.stdout.setEncoding('utf8')) {
       const lines = (partialLine + chunk).split('\n');
       partialLine = lines.pop();
-      yield* lines;
+      yield* lines.filter(Boolean);
     }
     const [[exitCode], errorOutput] = await completion;
     if (exitCode !== 0)

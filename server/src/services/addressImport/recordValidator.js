@@ -29,7 +29,7 @@ function createTextSchema(maxLength) {
 }
 
 function createCoordinateSchema(maxDegrees) {
-  const error = `is not a number from -${maxDegrees} to ${maxDegrees}`;
+  const error = `is not a decimal number from -${maxDegrees} to ${maxDegrees}`;
   return z.coerce
     .string()
     .trim()

@@ -43,7 +43,7 @@ export const selectCandidateStreets = definePreparedQuery('select_candidate_stre
 /** Takes `keys`, the JSON of `{ id, number }` pairs, where `id` is the street's. */
 export const selectNumberedHouses = definePreparedQuery('select_numbered_houses', (db) =>
   db
-    .select(houseColumns)
+    .selectDistinct(houseColumns)
     .from(sql`json_to_recordset(${sql.placeholder('keys')}) as house_key (id integer, number text)`)
     .innerJoin(
       houses,

@@ -1,3 +1,4 @@
+import { readCityCatalog } from '../../db/cityCatalog.js';
 import { findCityMention, markCityNameAsFiller } from '../../domain/address/cityMention.js';
 import { describeAddress, describePoint } from '../../domain/address/geocodedAddress.js';
 import { listSurroundingGridCells } from '../../domain/address/gridCell.js';
@@ -6,7 +7,6 @@ import { parseCoordinates, parseQuery } from '../../domain/address/queryParser.j
 import { compareHouses, rankAddresses, rankStreets } from '../../domain/address/ranking.js';
 import { createTermLookups } from '../../domain/address/searchTerms.js';
 import { calculateDistanceMeters, classifyPoint } from '../../domain/serviceArea.js';
-import { readCityCatalog } from '../../db/cityCatalog.js';
 import { getCity } from '../cityService.js';
 import * as queries from './addressQueries.js';
 
@@ -27,18 +27,15 @@ async function findMatches(db, city, interpretations) {
   const lookups = JSON.stringify(createTermLookups(interpretations, city.id));
   const streets = await queries.selectCandidateStreets(db, { lookups });
   const streetMatches = rankStreets(streets, interpretations, city.name);
-  const houses = await queries.selectNumberedHouses(db, {
-    keys: JSON.stringify(
-      streetMatches.map(({ street, typedHouse }) => ({
-        id: street.id,
-        number: typedHouse?.number,
-      })),
-    ),
-  });
+  const keys = streetMatches.map(({ street, typedHouse }) => ({
+    id: street.id,
+    number: typedHouse?.number,
+  }));
+  const houses = await queries.selectNumberedHouses(db, { keys: JSON.stringify(keys) });
   return rankAddresses(streetMatches, houses, getCenter(city));
 }
 
-/** Offers the street at the closest house number, then the houses that an unfinished number starts. */
+/** Returns the street at its closest house number, then the completions of the typed number. */
 async function substituteMissingHouse(db, { street, typedHouse }) {
   const houses = await queries.selectStreetHouses(db, { streetId: street.id });
   const { lat, lon } = findNeighbourHouse(houses, typedHouse.number) ?? street;
@@ -81,8 +78,9 @@ async function suggestInCity(db, city, interpretations) {
   for (const address of await findAddresses(db, city, interpretations)) {
     // The operator may have reduced the service area since the import.
     const { inServiceArea } = classifyPoint(city, address);
-    if (inServiceArea && !addresses.some((other) => isDuplicate(address, other)))
+    if (inServiceArea && !addresses.some((other) => isDuplicate(address, other))) {
       addresses.push(address);
+    }
     if (addresses.length === MAX_SUGGESTION_COUNT) break;
   }
   return addresses.map((address) => describeAddress(city, address));

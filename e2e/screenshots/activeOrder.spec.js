@@ -3,7 +3,7 @@ import polyline from '@mapbox/polyline';
 import { launchActiveOrder, postPositionAt } from '../steps/tracking.js';
 import { api, devServer, dispatch, expect, test } from '../support/index.js';
 
-const VAN_ADDRESS = 'проспект Победы, 141';
+const VAN_ADDRESS = 'улица Достоевского, 20';
 const MS_PER_DAY = 86_400_000;
 
 test('scheduled in another timezone', async ({ app, page, t, captureState }) => {
@@ -55,7 +55,7 @@ test('en route', async ({ app, page, t, captureState }) => {
 
   async function postCrewPositions() {
     for (const crewIndex of [0, 1, 2]) {
-      await postPositionAt(activeOrder, VAN_ADDRESS, { crewIndex, heading: 320, etaSeconds: 420 });
+      await postPositionAt(activeOrder, VAN_ADDRESS, { crewIndex, heading: 250, etaSeconds: 420 });
     }
     await expect(page.getByText(t('activeOrder.arrival.eta', { count: 7 }))).toBeVisible();
   }
@@ -64,9 +64,9 @@ test('en route', async ({ app, page, t, captureState }) => {
   await captureState('active-order-lone-mover', {
     async prepare() {
       await postCrewPositions();
-      await postPositionAt(activeOrder, 'улица Адоратского, 25', {
+      await postPositionAt(activeOrder, 'Петербургская улица, 10', {
         crewIndex: 2,
-        heading: 200,
+        heading: 350,
         etaSeconds: 720,
       });
       await expect(page.getByTestId('worker-marker')).toHaveCount(2);

@@ -13,7 +13,7 @@ import {
   waitForCalls,
   waitForClose,
   waitUntil,
-} from '../testing/openReplaySocket';
+} from '../../dev/replay/openReplaySocket';
 import { getServerTime } from './serverClock';
 
 const HEARTBEAT = createHeartbeatStep();

@@ -1,10 +1,11 @@
+/* global afterEach, beforeEach, jest */
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { setImmediate as waitForIo } from 'node:timers/promises';
 import { WebSocket as NodeWebSocket } from 'ws';
 
-import { ORDER_ID } from '../../dev/replay/replayScripts';
-import { startReplayServer } from '../../dev/replay/replayServer';
-import { OrderSocket } from '../api/orderSocket';
+import { ORDER_ID } from './replayScripts';
+import { startReplayServer } from './replayServer';
+import { OrderSocket } from '../../src/api/orderSocket';
 
 let server;
 let socket;
@@ -29,7 +30,7 @@ afterEach(async () => {
 
 /**
  * Opens an `OrderSocket` to a replay server, with mock callbacks and no backoff jitter.
- * @param {...import('../../dev/replay/replayServer').Step[]} scripts One for each connection.
+ * @param {...import('./replayServer').Step[]} scripts One for each connection.
  * @returns {Promise<object>} The callbacks, the `socket` and the `server`.
  */
 export async function openReplaySocket(...scripts) {

@@ -61,8 +61,6 @@ export default function PreviewMap({
 }
 
 function useCamera(map, camera, { top, bottom }) {
-  const hasFittedRef = useRef(false);
-
   useEffect(() => {
     if (!map || !camera) {
       return undefined;
@@ -76,14 +74,22 @@ function useCamera(map, camera, { top, bottom }) {
         return;
       }
       fittedSizeKey = `${width}x${height}`;
-      const viewport = calculateViewport(camera, { top, bottom }, { width, height });
-      map.easeTo({ ...viewport, duration: hasFittedRef.current ? CAMERA_DURATION_MS : 0 });
-      hasFittedRef.current = true;
+      moveCamera(map, calculateViewport(camera, { top, bottom }, { width, height }));
     }
 
     fitCamera();
     return map.on('resize', fitCamera).unsubscribe;
   }, [map, camera, top, bottom]);
+}
+
+/** Frames are costly without a GPU, so a map that is still drawing its last view jumps instead. */
+function moveCamera(map, { center, zoom }) {
+  const distancePx = map.project(center).dist(map.project(map.getCenter()));
+  if (distancePx < 0.1 && Math.abs(zoom - map.getZoom()) < 0.001 && !map.isMoving()) {
+    return;
+  }
+  const isAnimated = map.getContainer().dataset.idle === 'true' || map.isMoving();
+  map.easeTo({ center, zoom, duration: isAnimated ? CAMERA_DURATION_MS : 0 });
 }
 
 function usePanEvents(map, { padding, onPanStart, onPanEnd }) {

@@ -7,6 +7,12 @@ const LINE_WIDTHS = {
   major: [6, 1, 11, 2.6, 14, 8, 18, 48],
 };
 
+// Round ends multiply the vertex count, and are too small to see below zoom 13.
+const LINE_LAYOUT = {
+  'line-cap': ['step', ['zoom'], 'butt', 13, 'round'],
+  'line-join': ['step', ['zoom'], 'miter', 13, 'round'],
+};
+
 /**
  * Returns the style layers of the base map, bottom first.
  * @param {object} options
@@ -35,7 +41,7 @@ export function createBaseLayers({ colors, selectFeatures, fontStack, nameExpres
       type: 'line',
       minzoom: widthStops[0],
       ...selectFeatures(kind),
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      layout: LINE_LAYOUT,
       paint: {
         'line-color': color,
         'line-width': ['interpolate', ['exponential', 1.5], ['zoom'], ...widthStops],
@@ -57,7 +63,7 @@ export function createBaseLayers({ colors, selectFeatures, fontStack, nameExpres
       paint: {
         'text-color': colors.mapLabel,
         'text-halo-color': colors.mapLand,
-        'text-halo-width': 1,
+        'text-halo-width': 1.5,
       },
     };
   }

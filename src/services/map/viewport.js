@@ -5,7 +5,7 @@ const WORLD_SIZE_AT_ZOOM_0 = 512;
 const SINGLE_POINT_ZOOM = 14;
 const MAX_FIT_ZOOM = 15;
 // Room for the labels of pins and workers, which stand above their points.
-const MARGIN = { top: 68, bottom: 40, side: 64 };
+const MARGIN = { top: 68, bottom: 40, side: 76 };
 const MIN_FIT_SIZE = 40;
 
 /**

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { calculateViewport, getVisibleCenter } from './viewport';
 
-const SIZE = { width: 384, height: 800 };
+const SIZE = { width: 408, height: 800 };
 const NO_PADDING = { top: 0, bottom: 0 };
 const SHEET_PADDING = { top: 100, bottom: 400 };
 const KAZAN = { lat: 55.782, lon: 49.124 };

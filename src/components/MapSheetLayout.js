@@ -16,12 +16,14 @@ const EXPANDED_INDEX = 1;
 /**
  * A full-screen map under a top bar and a collapsible sheet. `renderMap` receives the area that
  * they cover. `mapButton` rides above the sheet, and `footer` stays in view below it.
+ * The sheet scrolls rather than leave less than `minMapHeight` of the map uncovered.
  * @param {{
  *   renderMap: (padding: { top: number, bottom: number }) => import('react').ReactNode,
  *   topBar: import('react').ReactNode,
  *   mapButton?: import('react').ReactNode,
  *   footer?: import('react').ReactNode,
  *   bottomInset?: number,
+ *   minMapHeight?: number,
  *   children: import('react').ReactNode,
  * }} props
  */
@@ -31,6 +33,7 @@ export default function MapSheetLayout({
   mapButton,
   footer,
   bottomInset = 0,
+  minMapHeight = 0,
   children,
 }) {
   const styles = useStyles(createStyles);
@@ -45,7 +48,8 @@ export default function MapSheetLayout({
     transform: [{ translateY: sheetPosition.get() }],
   }));
 
-  const expandedHeight = Math.min(contentHeight + SHEET_HANDLE_HEIGHT, sheetAreaHeight);
+  const maxSheetHeight = Math.max(sheetAreaHeight - minMapHeight, 2 * COLLAPSED_HEIGHT);
+  const expandedHeight = Math.min(contentHeight + SHEET_HANDLE_HEIGHT, maxSheetHeight);
   const top = insets.top + TOP_BAR_HEIGHT;
   const bottom = (isCollapsed ? COLLAPSED_HEIGHT : expandedHeight) + footerHeight;
   const mapPadding = useMemo(() => ({ top, bottom }), [top, bottom]);
@@ -59,6 +63,7 @@ export default function MapSheetLayout({
         <Sheet
           snapPoints={SNAP_POINTS}
           index={EXPANDED_INDEX}
+          maxDynamicContentSize={maxSheetHeight}
           animatedPosition={sheetPosition}
           onChange={(index) => setIsCollapsed(index !== EXPANDED_INDEX)}
         >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import CenterPin from '../../components/CenterPin';
 import CityMap from '../../components/CityMap';
+import { createStopPins } from '../../components/stopPins';
 import { useConfig } from '../../hooks/useReferenceData';
 import { formatDuration } from '../../i18n/format';
 
@@ -31,7 +32,7 @@ export default function HomeMap({ draft, quote, camera, padding, onPinDrop }) {
     <CityMap
       camera={camera}
       padding={padding}
-      pins={quote.hasRoute ? createPins(draft, route, t('map.stopLetters')) : []}
+      pins={quote.hasRoute ? createPins(draft, route) : []}
       routePolyline={route?.polyline}
       onPanStart={() => setIsPanning(true)}
       onPanEnd={handlePanEnd}
@@ -47,19 +48,8 @@ export default function HomeMap({ draft, quote, camera, padding, onPinDrop }) {
   );
 }
 
-function createPins({ pickup, dropoffs }, route, letters) {
-  return [pickup, ...dropoffs].map(({ lat, lon }, stopIndex) => {
-    const letter = letters[stopIndex];
-    const hasDuration = route && stopIndex === dropoffs.length;
-    const label = hasDuration
-      ? `${letter} · ${formatDuration(Math.ceil(route.durationSeconds / 60))}`
-      : letter;
-    return {
-      id: `stop-${stopIndex}`,
-      lat,
-      lon,
-      label,
-      tone: stopIndex === 0 ? 'pickup' : 'dropoff',
-    };
-  });
+function createPins({ pickup, dropoffs }, route) {
+  const pins = createStopPins([pickup, ...dropoffs]);
+  if (route) pins.at(-1).label += ` · ${formatDuration(Math.ceil(route.durationSeconds / 60))}`;
+  return pins;
 }

@@ -102,20 +102,18 @@
   box-shadow:
     0 2px 8px var(--shadow),
     0 0 0 8px color-mix(in srgb, var(--halo) 20%, transparent);
-  color: var(--onSolid);
+  color: var(--text);
   translate: -50% -50%;
 
   &[data-kind='mover'] {
     width: 36px;
     height: 36px;
-    background: var(--tone);
-    outline: 3px solid var(--surface);
-    outline-offset: -2px;
   }
 
   &[data-stale='true'] {
     --tone: var(--neutralSolid);
     --halo: var(--neutralSolid);
+    color: var(--textSecondary);
   }
 }
 
@@ -144,6 +142,7 @@
   border: 2px solid var(--surface);
   border-radius: 50%;
   background: var(--tone);
+  color: var(--onSolid);
   font-size: 12px;
   line-height: 22px;
   text-align: center;

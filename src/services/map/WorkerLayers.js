@@ -54,9 +54,6 @@ function createMarkerPoint(worker, isDark) {
 }
 
 function createLayerStyles(colors) {
-  const solidColor = ['case', IS_STALE, colors.neutralSolid, colors.pickupSolid];
-  const solidDisc = { circleColor: solidColor, circleStrokeColor: colors.surface };
-  const solidText = { ...MARKER_SYMBOL_STYLE, textColor: colors.onSolid };
   return {
     halo: {
       circleRadius: ['case', IS_VAN, 36, 26],
@@ -69,13 +66,24 @@ function createLayerStyles(colors) {
       iconRotate: ['get', 'heading'],
       iconOffset: ['case', IS_VAN, ['literal', [0, -33]], ['literal', [0, -23]]],
     },
-    moverDisc: { ...solidDisc, circleRadius: 16, circleStrokeWidth: 3 },
-    moverInitial: { ...solidText, textField: ['get', 'initial'] },
+    moverDisc: { circleRadius: 18, circleColor: colors.surface },
+    moverInitial: {
+      ...MARKER_SYMBOL_STYLE,
+      textField: ['get', 'initial'],
+      textColor: ['case', IS_STALE, colors.textSecondary, colors.text],
+    },
     vanDisc: { circleRadius: 28, circleColor: colors.surface },
     vanImage: { iconImage: ['get', 'vanImage'], iconAllowOverlap: true },
-    badge: { ...solidDisc, circleRadius: 11, circleStrokeWidth: 2, circleTranslate: BADGE_OFFSET },
+    badge: {
+      circleColor: ['case', IS_STALE, colors.neutralSolid, colors.pickupSolid],
+      circleStrokeColor: colors.surface,
+      circleRadius: 11,
+      circleStrokeWidth: 2,
+      circleTranslate: BADGE_OFFSET,
+    },
     badgeText: {
-      ...solidText,
+      ...MARKER_SYMBOL_STYLE,
+      textColor: colors.onSolid,
       textField: ['get', 'passengerText'],
       textSize: 12,
       textTranslate: BADGE_OFFSET,

@@ -29,8 +29,9 @@ it("drops a socket that stops reading, and keeps the order's other socket", asyn
     await publishEvents(server.db, batch);
     eventCount += BATCH_SIZE;
     await reading.waitForEvents('location', eventCount);
-    // A client that does not read notices the disconnection only when it writes.
-    paused.socket.ping();
+    // A client that does not read notices the disconnection only when it writes. It writes a pong,
+    // because ws itself drops a client with too many unanswered pings.
+    paused.socket.pong();
   }
 
   expect(paused.socket.readyState).not.toBe(WebSocket.OPEN);

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing, useStyles } from '../theme';
+import { spacing, useStyles } from '../theme';
 import BrandHeader from './BrandHeader';
 import Text from './Text';
+
+// The space that an error or a notice needs under the focused field's caret.
+const FIELD_MESSAGE_HEIGHT = 80;
 
 /**
  * A form under the brand's artwork, for the screens outside the navigator. `footer` stays above
@@ -27,8 +30,7 @@ export default function OnboardingLayout({ title, subtitle, headerAction, footer
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <View style={[styles.statusBar, { height: insets.top }]} />
       <KeyboardAwareScrollView
-        // The margin leaves room for the message under the field.
-        bottomOffset={footerHeight + sizes.control}
+        bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         bounces={false}
         contentContainerStyle={styles.content}
@@ -63,7 +65,12 @@ const createStyles = (colors) =>
     screen: { flex: 1, backgroundColor: colors.surface },
     statusBar: { backgroundColor: colors.primaryMuted },
     content: { flexGrow: 1 },
-    form: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: 0 },
+    form: {
+      gap: spacing.lg,
+      padding: spacing.lg,
+      paddingTop: spacing.xl,
+      paddingBottom: spacing.xs,
+    },
     introduction: { gap: spacing.xs },
     footer: {
       gap: spacing.xs,

@@ -1,6 +1,6 @@
-/** @import { City } from '../api/schema' */
+import { calculateDistanceMeters } from './distance';
 
-const KM_PER_DEGREE = 111.2;
+/** @import { City } from '../api/schema' */
 
 /**
  * Suggests a city for a position. The server alone decides whether an address is served.
@@ -9,18 +9,14 @@ const KM_PER_DEGREE = 111.2;
  * @returns {City | undefined} The city that contains `point`, else the nearest one whose suburbs do.
  */
 export function findCityAtPoint(cities, point) {
+  const getDistanceKm = (city) =>
+    calculateDistanceMeters({ lat: city.centerLat, lon: city.centerLon }, point) / 1000;
   const [nearestCity] = cities
-    .filter((city) => estimateDistanceKm(city, point) <= city.suburbRadiusKm)
-    .sort((first, second) => estimateDistanceKm(first, point) - estimateDistanceKm(second, point));
+    .filter((city) => getDistanceKm(city) <= city.suburbRadiusKm)
+    .sort((first, second) => getDistanceKm(first) - getDistanceKm(second));
   return cities.find((city) => isInsideBbox(city.bbox, point)) ?? nearestCity;
 }
 
 function isInsideBbox([minLon, minLat, maxLon, maxLat], { lat, lon }) {
   return lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
-}
-
-// The equirectangular approximation, which is accurate enough at the scale of a city.
-function estimateDistanceKm({ centerLat, centerLon }, { lat, lon }) {
-  const longitudeScale = Math.cos((centerLat * Math.PI) / 180);
-  return KM_PER_DEGREE * Math.hypot(lat - centerLat, (lon - centerLon) * longitudeScale);
 }

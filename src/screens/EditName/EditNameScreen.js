@@ -1,13 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { updateCustomer } from '../../api/customers';
+import Avatar from '../../components/Avatar';
 import EditFormScreen from '../../components/EditFormScreen';
 import NameField from '../../components/NameField';
 import { useNameSchema } from '../../hooks/useNameSchema';
 import { setCustomer, useSessionStore } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
 
 /** Changes the name in the customer's profile. */
 export default function EditNameScreen() {
@@ -17,6 +20,7 @@ export default function EditNameScreen() {
     resolver: zodResolver(z.object({ name: useNameSchema() })),
     defaultValues: { name },
   });
+  const typedName = useWatch({ control, name: 'name' }).trim();
 
   return (
     <EditFormScreen
@@ -26,7 +30,14 @@ export default function EditNameScreen() {
       hasChanges={formState.isDirty}
       onSave={async (changes) => setCustomer(await updateCustomer(changes))}
     >
+      <View style={styles.avatar}>
+        <Avatar name={typedName || name} size={72} />
+      </View>
       <NameField control={control} hint={t('profile.nameHint')} autoFocus />
     </EditFormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', paddingTop: spacing.lg },
+});

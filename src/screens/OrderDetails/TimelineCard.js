@@ -48,7 +48,7 @@ export default function TimelineCard({ order, city }) {
               <Text variant="callout" weight={isLast ? 'semibold' : 'regular'} style={styles.label}>
                 {t(`orderDetails.event.${status}`)}
               </Text>
-              <Text variant="caption" color="textSecondary" style={styles.time}>
+              <Text variant="caption" color="textSecondary">
                 {isNewDay ? `${dayText}, ${timeText}` : timeText}
               </Text>
             </View>
@@ -67,5 +67,4 @@ const createStyles = (colors) =>
     connector: { flex: 1, width: 2 },
     drawnConnector: { backgroundColor: colors.border },
     label: { flex: 1, paddingVertical: 5 },
-    time: { fontVariant: ['tabular-nums'] },
   });

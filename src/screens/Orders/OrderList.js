@@ -17,7 +17,6 @@ import OrderCard from './OrderCard';
 import OrderCardSkeleton from './OrderCardSkeleton';
 import { createOrderSections } from './orderSections';
 
-const INITIAL_ROW_COUNT = 8;
 const MOUNTED_SCREEN_COUNT = 7;
 
 /** @param {{ history: import('@tanstack/react-query').UseInfiniteQueryResult }} props */
@@ -43,7 +42,6 @@ export default function OrderList({ history }) {
       renderItem={renderOrder}
       renderSectionHeader={renderSectionTitle}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={MOUNTED_SCREEN_COUNT}
       onEndReached={loadNextPage}
       refreshControl={<PullToRefresh queries={[history, activeOrders]} />}

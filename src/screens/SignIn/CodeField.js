@@ -74,5 +74,11 @@ const createStyles = (colors) =>
     invalidCell: { borderColor: colors.danger, backgroundColor: colors.dangerMuted },
     // iOS sends no touches to a view with an opacity below 0.01. The tiny font makes a tap put
     // the caret after the last digit.
-    input: { opacity: 0.02, color: 'transparent', fontSize: 1 },
+    input: {
+      opacity: 0.02,
+      color: 'transparent',
+      fontSize: 1,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
   });

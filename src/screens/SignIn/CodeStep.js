@@ -22,8 +22,11 @@ import { useSendCode } from './useSendCode';
 
 /** @import { SentCode } from './useSendCode' */
 
+const REJECTION_ERROR_CODES = ['invalid_code', 'expired_code', 'too_many_attempts'];
+
 /**
- * Takes the code from the SMS and submits it on the last digit.
+ * Takes the code from the SMS and submits it on the last digit. The button repeats a request that
+ * failed for a reason other than the code.
  * @param {{ sentCode: SentCode, onResent: (sentCode: SentCode) => void, onBack: () => void }} props
  */
 export default function CodeStep({ sentCode: { phoneE164, resendAt }, onResent, onBack }) {
@@ -34,6 +37,7 @@ export default function CodeStep({ sentCode: { phoneE164, resendAt }, onResent, 
     onSuccess: ({ token }) => startSession(token),
     onError: playErrorHaptic,
   });
+  const isCodeRejected = REJECTION_ERROR_CODES.includes(verification.error?.code);
   const resend = useSendCode((sentCode) => {
     changeCode('');
     onResent(sentCode);
@@ -63,7 +67,7 @@ export default function CodeStep({ sentCode: { phoneE164, resendAt }, onResent, 
       footer={
         <Button
           title={t('signIn.code.submit')}
-          disabled={code.length < CODE_LENGTH}
+          disabled={code.length < CODE_LENGTH || isCodeRejected}
           isLoading={verification.isPending}
           onPress={() => verification.mutate(code)}
         />
@@ -80,7 +84,7 @@ export default function CodeStep({ sentCode: { phoneE164, resendAt }, onResent, 
           </Text>
           <Text variant="headline">{formatPhone(phoneE164)}</Text>
         </View>
-        <CodeField value={code} onChange={changeCode} isInvalid={verification.isError} />
+        <CodeField value={code} onChange={changeCode} isInvalid={isCodeRejected} />
         {verification.isError && (
           <Text variant="callout" color="danger" align="center" role="alert" aria-live="polite">
             {formatError(verification.error)}

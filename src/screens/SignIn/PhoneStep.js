@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import Button from '../../components/Button';
+import FormTextField from '../../components/FormTextField';
 import { playErrorHaptic } from '../../components/haptics';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import OnboardingLayout from '../../components/OnboardingLayout';
-import TextField from '../../components/TextField';
 import { formatPhone, formatPhoneInput, parsePhoneInput } from '../../domain/phoneNumber';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -52,21 +52,14 @@ export default function PhoneStep({ submittedPhoneE164, isSending, errorMessage,
         </>
       }
     >
-      <Controller
+      <FormTextField
         control={control}
         name="phone"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('signIn.phoneLabel')}
-            value={field.value}
-            onChangeText={(text) => field.onChange(formatPhoneInput(text))}
-            onSubmitEditing={submitForm}
-            error={fieldState.error?.message}
-            inputMode="tel"
-            autoComplete="tel"
-          />
-        )}
+        label={t('signIn.phoneLabel')}
+        formatText={formatPhoneInput}
+        onSubmitEditing={submitForm}
+        inputMode="tel"
+        autoComplete="tel"
       />
       <StatusNotice errorMessage={errorMessage} />
     </OnboardingLayout>

@@ -18,7 +18,7 @@ const termsArbitrary = fc.record({
 });
 
 function assertForAllJobs(assertion) {
-  fc.assert(fc.property(termsArbitrary, hoursArbitrary, assertion), SEEDED);
+  return fc.assert(fc.property(termsArbitrary, hoursArbitrary, assertion), SEEDED);
 }
 
 describe('estimateHours', () => {
@@ -50,8 +50,8 @@ describe('calculateCost', () => {
     });
   });
 
-  it('has lines that add up to the total', () => {
-    assertForAllJobs((terms, hours) => {
+  it('has lines that add up to the total', async () => {
+    await assertForAllJobs((terms, hours) => {
       const { vehicleRub, moversRub, suburbRub, discountRub, totalRub } = calculateCost(
         terms,
         hours,
@@ -61,24 +61,24 @@ describe('calculateCost', () => {
     });
   });
 
-  it('never discounts more than 10% or 1,000 RUB', () => {
-    assertForAllJobs((terms, hours) => {
+  it('never discounts more than 10% or 1,000 RUB', async () => {
+    await assertForAllJobs((terms, hours) => {
       const { discountRub, totalRub } = calculateCost(terms, hours);
 
       expect(discountRub).toBeLessThanOrEqual(Math.min(1000, (totalRub + discountRub) / 10));
     });
   });
 
-  it('never bills less than the minimum hours', () => {
-    assertForAllJobs((terms, hours) => {
+  it('never bills less than the minimum hours', async () => {
+    await assertForAllJobs((terms, hours) => {
       expect(calculateCost(terms, hours).billableHours).toBeGreaterThanOrEqual(
         terms.tariff.minHours,
       );
     });
   });
 
-  it('never costs less for a longer job', () => {
-    assertForAllJobs((terms, hours) => {
+  it('never costs less for a longer job', async () => {
+    await assertForAllJobs((terms, hours) => {
       expect(calculateCost(terms, hours + 0.5).totalRub).toBeGreaterThanOrEqual(
         calculateCost(terms, hours).totalRub,
       );

@@ -17,11 +17,11 @@ it.each([
   expect(normalizeReferralCode(input)).toBe(expectedCode);
 });
 
-it('leaves a normalized code unchanged', () => {
+it('leaves a normalized code unchanged', async () => {
   const property = fc.property(fc.string({ unit: 'grapheme' }), (input) => {
     const code = normalizeReferralCode(input);
 
     expect(normalizeReferralCode(code)).toBe(code);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

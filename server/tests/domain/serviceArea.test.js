@@ -19,7 +19,7 @@ function assertForAllPoints(assertion) {
       assertion({ city, point, centerDistanceKm, ...classifyPoint(city, point) });
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  return fc.assert(property, { seed: 1, numRuns: 1000 });
 }
 
 it.each`
@@ -35,22 +35,22 @@ it.each`
   expect(classifyPoint(city, { lat, lon })).toMatchObject({ kmOutsideCity, inServiceArea });
 });
 
-it('counts a point as in the city exactly when the box contains it', () => {
-  assertForAllPoints(({ city, point: { lat, lon }, inCity }) => {
+it('counts a point as in the city exactly when the box contains it', async () => {
+  await assertForAllPoints(({ city, point: { lat, lon }, inCity }) => {
     const [minLon, minLat, maxLon, maxLat] = city.bbox;
 
     expect(inCity).toBe(lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat);
   });
 });
 
-it('serves the whole box, whatever the suburb radius', () => {
-  assertForAllPoints(({ city, point, inCity }) => {
+it('serves the whole box, whatever the suburb radius', async () => {
+  await assertForAllPoints(({ city, point, inCity }) => {
     expect(classifyPoint({ ...city, suburbRadiusKm: 0 }, point).inServiceArea).toBe(inCity);
   });
 });
 
-it('never charges more kilometres than the distance to the centre', () => {
-  assertForAllPoints(({ kmOutsideCity, centerDistanceKm }) => {
+it('never charges more kilometres than the distance to the centre', async () => {
+  await assertForAllPoints(({ kmOutsideCity, centerDistanceKm }) => {
     expect(kmOutsideCity).toBeLessThanOrEqual(Math.ceil(centerDistanceKm));
   });
 });

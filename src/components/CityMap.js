@@ -7,32 +7,47 @@ import { spacing, useStyles } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
+// In a lower strip of map, pins and text would be cut off by the sheet.
+const MIN_VISIBLE_HEIGHT = 72;
+
 /**
  * The entry point's `MapView`, covered by a message if it fails to load. `children` are drawn
  * over the part of the map that `padding` leaves visible; other props go to `MapView`.
- * @param {{ padding: { top: number, bottom: number }, children?: import('react').ReactNode }} props
+ * @param {import('react').PropsWithChildren<import('../services/map/mapProps').MapProps>} props
  */
-export default function CityMap({ children, ...mapProps }) {
+export default function CityMap({ pins, children, ...mapProps }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const styles = useStyles(createStyles);
   const [loadState, setLoadState] = useState('loading');
+  const [isAreaVisible, setIsAreaVisible] = useState(true);
+
+  const hasFailed = loadState === 'failed';
+  const failureMessage = (
+    <>
+      <Icon name="map-outline" size={28} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('map.failed')}
+      </Text>
+    </>
+  );
 
   return (
     <>
-      <MapView {...mapProps} onLoadStateChange={setLoadState} />
-      {loadState === 'failed' ? (
-        <View style={[StyleSheet.absoluteFill, styles.cover]}>
-          <View style={[styles.visibleArea, mapProps.padding]}>
-            <Icon name="map-outline" size={28} color="textSecondary" />
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('map.failed')}
-            </Text>
-          </View>
-        </View>
-      ) : (
-        <View style={[styles.visibleArea, mapProps.padding]}>{children}</View>
-      )}
+      <MapView
+        {...mapProps}
+        pins={isAreaVisible ? pins : undefined}
+        onLoadStateChange={setLoadState}
+      />
+      {hasFailed && <View style={[StyleSheet.absoluteFill, styles.cover]} />}
+      <View
+        style={[styles.visibleArea, mapProps.padding]}
+        onLayout={(event) =>
+          setIsAreaVisible(event.nativeEvent.layout.height >= MIN_VISIBLE_HEIGHT)
+        }
+      >
+        {isAreaVisible && (hasFailed ? failureMessage : children)}
+      </View>
     </>
   );
 }

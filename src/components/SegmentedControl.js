@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, useStyles } from '../theme';
+import { radii, sizes, useStyles } from '../theme';
 import { playSelectionHaptic } from './haptics';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -58,7 +58,7 @@ const createStyles = (colors) =>
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: 6,
       borderRadius: radii.pill,
     },
     selectedThumb: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },

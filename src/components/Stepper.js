@@ -72,5 +72,5 @@ const createStyles = (colors) =>
       backgroundColor: colors.surfaceMuted,
     },
     // The text overlaps the buttons' empty edges and lets touches through to them.
-    value: { minWidth: 24, marginHorizontal: -6, pointerEvents: 'none' },
+    value: { minWidth: 32, marginHorizontal: -10, pointerEvents: 'none' },
   });

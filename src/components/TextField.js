@@ -101,7 +101,7 @@ const createStyles = (colors) =>
       outlineWidth: 0,
     },
     multiline: {
-      minHeight: 120,
+      minHeight: 136,
       paddingVertical: spacing.md,
       paddingRight: spacing.md,
       fontFamily: fonts.regular,

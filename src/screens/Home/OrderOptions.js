@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import SegmentedControl from '../../components/SegmentedControl';
 import Stepper from '../../components/Stepper';
@@ -11,6 +11,8 @@ import OptionLinks from './OptionLinks';
 import ScheduleField from './ScheduleField';
 import VehicleClassCards from './VehicleClassCards';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 /**
  * Everything in the form below the addresses.
  * @param {{
@@ -21,6 +23,7 @@ import VehicleClassCards from './VehicleClassCards';
 export default function OrderOptions({ form, quote }) {
   const { t } = useTranslation();
   const { maxMoverCount } = useConfig();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { draft, errors } = form;
 
   return (
@@ -40,7 +43,9 @@ export default function OrderOptions({ form, quote }) {
         <Stepper
           value={draft.moverCount}
           max={maxMoverCount}
-          text={t('home.moverCount', { count: draft.moverCount })}
+          text={t(isNarrow ? 'home.moverCountShort' : 'home.moverCount', {
+            count: draft.moverCount,
+          })}
           decrementLabel={t('home.removeMover')}
           incrementLabel={t('home.addMover')}
           onChange={(moverCount) => updateDraft({ moverCount })}

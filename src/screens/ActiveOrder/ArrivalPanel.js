@@ -14,9 +14,9 @@ import VehicleCard from './VehicleCard';
 
 /**
  * An assigned crew on its way to the pickup.
- * @param {{ order: import('../../api/schema').Order, onOpenDetails: () => void }} props
+ * @param {{ order: import('../../api/schema').Order }} props
  */
-export default function ArrivalPanel({ order, onOpenDetails }) {
+export default function ArrivalPanel({ order }) {
   const city = useCity(order.cityId);
   const isLate = useServerTimeSelector((nowMs) => isCrewLate(order, nowMs));
 
@@ -25,7 +25,7 @@ export default function ArrivalPanel({ order, onOpenDetails }) {
       <ArrivalHeading order={order} city={city} />
       <OrderSteps status={order.status} />
       {isLate && <LateNotice city={city} />}
-      <VehicleCard order={order} onOpenDetails={onOpenDetails} />
+      <VehicleCard order={order} />
       <CrewSummary order={order} />
     </>
   );
@@ -42,8 +42,8 @@ function ArrivalHeading({ order, city }) {
   const promiseText = t(`activeOrder.arrival.promised.${order.mode}`, {
     time: formatTime(order.promisedArrivalAt, city),
   });
+  // Keeps the house number on the line of its street.
+  const pickupText = order.pickup.text.replaceAll(', ', ',\u00a0');
 
-  return (
-    <PanelHeading title={title} subtitle={`${promiseText} · ${order.pickup.text}`} city={city} />
-  );
+  return <PanelHeading title={title} subtitle={`${promiseText} · ${pickupText}`} city={city} />;
 }

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Avatar from '../../components/Avatar';
-import StatusBadge from '../../components/StatusBadge';
+import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import { isCrewApproaching } from '../../domain/orderProgress';
 import { spacing } from '../../theme';
 import CrewLocationNotes from './CrewLocationNotes';
 
 /**
- * The crew's names. During the work, when there is no vehicle card, also the van's.
+ * The crew's names. During the work, when there is no vehicle card, also the van's model and plate.
  * @param {{ order: import('../../api/schema').Order }} props
  */
 export default function CrewSummary({ order }) {
@@ -21,19 +21,8 @@ export default function CrewSummary({ order }) {
     <View style={styles.summary}>
       <View style={styles.row}>
         <Avatar name={driver.displayName} />
-        <View style={styles.texts}>
-          <View style={styles.nameRow}>
-            <Text weight="medium">
-              {t('activeOrder.crew.driver', { name: driver.displayName })}
-            </Text>
-            {order.crew.every((member) => member.vetted) && (
-              <StatusBadge
-                label={t('activeOrder.crew.vetted')}
-                tone="success"
-                icon="shield-checkmark"
-              />
-            )}
-          </View>
+        <View accessible style={styles.names}>
+          <Text weight="medium">{t('activeOrder.crew.driver', { name: driver.displayName })}</Text>
           <Text variant="caption" color="textSecondary">
             {t('activeOrder.crew.movers', { count: movers.length, names: moverNames })}
           </Text>
@@ -43,6 +32,14 @@ export default function CrewSummary({ order }) {
             </Text>
           )}
         </View>
+        {order.crew.every((member) => member.vetted) && (
+          <View style={styles.vetted}>
+            <Icon name="shield-checkmark" size={20} color="primary" />
+            <Text variant="footnote" weight="semibold" color="primary">
+              {t('activeOrder.crew.vetted')}
+            </Text>
+          </View>
+        )}
       </View>
       {isCrewApproaching(order) && <CrewLocationNotes order={order} />}
     </View>
@@ -51,13 +48,7 @@ export default function CrewSummary({ order }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-  nameRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  names: { flex: 1, marginLeft: spacing.md, marginRight: spacing.xs },
+  vetted: { alignItems: 'center', gap: 2 },
 });

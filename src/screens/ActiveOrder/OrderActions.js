@@ -13,7 +13,7 @@ import ActionButton from './ActionButton';
 
 /**
  * The row of round buttons. It has room for four, so while the crew approaches, the details open
- * from the vehicle card instead.
+ * from the top bar instead.
  * @param {{
  *   order: import('../../api/schema').Order,
  *   onOpenDetails: () => void,

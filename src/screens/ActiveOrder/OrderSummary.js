@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import RouteSummary from '../../components/RouteSummary';
 import Text from '../../components/Text';
-import { formatRub, formatVehicleAndMovers } from '../../i18n/format';
+import { formatVehicleAndMovers } from '../../i18n/format';
+import { formatOrderAmount } from '../../i18n/formatOrder';
 import { spacing } from '../../theme';
 import InsetCard from './InsetCard';
 
@@ -19,7 +20,7 @@ export default function OrderSummary({ order }) {
           {formatVehicleAndMovers(order)}
         </Text>
         <Text variant="headline" weight="extrabold">
-          ≈ {formatRub(order.estimateRub)}
+          {formatOrderAmount(order)}
         </Text>
       </View>
     </InsetCard>

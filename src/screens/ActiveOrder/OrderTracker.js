@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import IconButton from '../../components/IconButton';
 import MapSheetLayout from '../../components/MapSheetLayout';
 import { spacing } from '../../theme';
 import ArrivalPanel from './ArrivalPanel';
@@ -18,7 +20,7 @@ import { useAmountRefetch } from './useAmountRefetch';
 import WorkPanel from './WorkPanel';
 
 // Room for the van, its label and the pickup on a small phone.
-const MIN_CREW_MAP_HEIGHT = 170;
+const MIN_MAP_HEIGHT = 128;
 
 const PANEL_BY_STATUS = {
   created: ScheduledPanel,
@@ -35,6 +37,7 @@ const PANEL_BY_STATUS = {
  * @param {{ order: import('../../api/schema').Order }} props
  */
 export default function OrderTracker({ order }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [isFollowing, setIsFollowing] = useState(true);
@@ -56,12 +59,16 @@ export default function OrderTracker({ order }) {
             onPanStart={() => setIsFollowing(false)}
           />
         )}
-        topBar={
-          <TopBar
-            orderId={order.id}
-            isFollowing={isFollowing}
-            onFollow={() => setIsFollowing(true)}
-          />
+        topBar={<TopBar order={order} onOpenDetails={openDetails} />}
+        mapButton={
+          !isFollowing && (
+            <IconButton
+              icon="scan-outline"
+              label={t('activeOrder.resumeFollowing')}
+              onPress={() => setIsFollowing(true)}
+              isFloating
+            />
+          )
         }
         footer={
           hasSearchFailed ? (
@@ -74,11 +81,11 @@ export default function OrderTracker({ order }) {
             />
           )
         }
-        minMapHeight={order.crew.length > 0 ? MIN_CREW_MAP_HEIGHT : 0}
+        minMapHeight={order.crew.length > 0 ? MIN_MAP_HEIGHT : 0}
         bottomInset={insets.bottom}
       >
         <View style={styles.panel}>
-          <Panel order={order} onOpenDetails={openDetails} />
+          <Panel order={order} />
         </View>
       </MapSheetLayout>
       <CancelSheet

@@ -1,55 +1,79 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
-import OfflineBanner from '../../components/OfflineBanner';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { isCrewApproaching } from '../../domain/orderProgress';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatOrderAmount } from '../../i18n/formatOrder';
 import { useLiveOrder } from '../../stores/liveOrderStore';
-import { radii, spacing, useStyles } from '../../theme';
+import { radii, sizes, spacing, useStyles } from '../../theme';
 import BackButton from './BackButton';
 
 /**
- * Back, the state of the connection when it is down, and the button that resumes following.
- * @param {{ orderId: string, isFollowing: boolean, onFollow: () => void }} props
+ * Back, the state of the connection when it is down and, while the crew approaches, the details.
+ * @param {{ order: import('../../api/schema').Order, onOpenDetails: () => void }} props
  */
-export default function TopBar({ orderId, isFollowing, onFollow }) {
+export default function TopBar({ order, onOpenDetails }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
-  const connectionState = useLiveOrder(orderId, (liveOrder) => liveOrder.connectionState);
+  const isReconnecting = useLiveOrder(
+    order.id,
+    ({ connectionState }) => connectionState === 'reconnecting',
+  );
+  const isDisconnected = !isOnline || isReconnecting;
 
   return (
     <>
       <BackButton />
-      <OfflineBanner message={t('offline.title')} style={styles.notice} />
-      {isOnline && connectionState === 'reconnecting' && (
+      {isDisconnected && (
         <Notice
           tone="warning"
-          icon="sync-outline"
-          message={t('activeOrder.reconnecting')}
-          style={styles.notice}
+          icon={isOnline ? 'sync-outline' : 'cloud-offline-outline'}
+          message={isOnline ? t('activeOrder.reconnecting') : t('offline.title')}
+          style={[styles.pill, styles.notice]}
         />
       )}
-      {!isFollowing && (
-        <IconButton
-          icon="scan-outline"
-          label={t('activeOrder.resumeFollowing')}
-          onPress={onFollow}
-          isFloating
-        />
+      {isCrewApproaching(order) && (
+        <DetailsButton order={order} isCompact={isDisconnected} onPress={onOpenDetails} />
       )}
     </>
   );
 }
 
+function DetailsButton({ order, isCompact, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const label = t('activeOrder.actions.details');
+
+  if (isCompact)
+    return <IconButton icon="list-outline" label={label} onPress={onPress} isFloating />;
+  return (
+    <Touchable onPress={onPress} style={[styles.pill, styles.detailsButton]}>
+      <Text variant="callout" color="textSecondary">
+        {label}
+      </Text>
+      <Text weight="semibold">{formatOrderAmount(order)}</Text>
+      <Icon name="chevron-forward" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
 const createStyles = (colors) =>
   StyleSheet.create({
-    notice: {
-      flex: 1,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.xs,
-      borderRadius: radii.pill,
-      boxShadow: `0 2px 10px ${colors.shadow}`,
+    pill: { borderRadius: radii.pill, boxShadow: `0 2px 10px ${colors.shadow}` },
+    notice: { flex: 1, paddingVertical: spacing.xs },
+    detailsButton: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      minHeight: sizes.touchTarget,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.md,
+      backgroundColor: colors.surface,
     },
   });

@@ -42,6 +42,7 @@ const createStyles = (colors) =>
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.surface,
+      boxShadow: `0 -2px 16px ${colors.shadow}`,
     },
     actions: { flexDirection: 'row', justifyContent: 'space-around', marginTop: spacing.xs },
   });

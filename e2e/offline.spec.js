@@ -41,7 +41,7 @@ test('acceptance 10: orders and tariffs are readable offline', async ({
   }
 
   await openTab(page, t, 'Tariffs');
-  await expect(page.getByText('No internet connection. Tariffs as of')).toBeVisible();
+  await expect(page.getByText('No internet connection. As of')).toBeVisible();
   await expect(page.getByText('550 ₽/h')).toBeVisible();
 });
 

@@ -9,7 +9,7 @@ import VehicleImage from './artwork/VehicleImage';
 import Text from './Text';
 
 const SCENE_ASPECT_RATIO = 390 / 220;
-const MIN_SCENE_WIDTH = 110;
+const MIN_SCENE_WIDTH = 72;
 const VAN_WIDTH_FRACTION = 0.76;
 
 /**
@@ -57,10 +57,10 @@ const createStyles = (colors) =>
       alignItems: 'center',
       gap: spacing.md,
       paddingLeft: spacing.lg,
-      paddingVertical: spacing.md,
+      paddingTop: spacing.md,
     },
     name: { flex: 1 },
-    sceneArea: { flexGrow: 1, alignItems: 'center' },
+    sceneArea: { flexGrow: 1, alignItems: 'center', minHeight: spacing.md },
     scene: { position: 'absolute', bottom: 0 },
     // The wheels stand on the header's bottom edge.
     van: { position: 'absolute', left: '18.5%', bottom: '-7.5%' },

@@ -42,7 +42,8 @@ describe('parsePhoneInput', () => {
         nationalDigitsArbitrary,
         separatorsArbitrary,
         (prefix, digits, separators) => {
-          const text = prefix + [...digits].map((digit, i) => separators[i] + digit).join('');
+          const text =
+            prefix + [...digits].map((digit, index) => separators[index] + digit).join('');
           expect(parsePhoneInput(text)).toBe(`+7${digits}`);
         },
       ),

@@ -29,7 +29,7 @@ export default function OfferCard({ referralCode }) {
   return (
     <View style={styles.card}>
       <View style={styles.gift}>
-        <Icon name="gift" size={32} color="onSolid" />
+        <Icon name="gift" size={30} color="onSolid" />
       </View>
       <Text variant="title" color="onSolid" role="heading" maxFontSizeMultiplier={1.2}>
         {t('invite.offer', { percent: referralPercent })}
@@ -62,12 +62,12 @@ const createStyles = (colors) =>
     },
     gift: {
       position: 'absolute',
-      top: -28,
+      top: -34,
       right: -20,
       width: 92,
       height: 92,
-      paddingTop: 40,
-      paddingLeft: 24,
+      paddingTop: 45,
+      paddingLeft: 27,
       borderRadius: radii.pill,
       backgroundColor: colors.pickup,
     },

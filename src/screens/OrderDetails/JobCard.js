@@ -20,9 +20,7 @@ import CardTitle from './CardTitle';
  */
 export default function JobCard({ order, city }) {
   const { t } = useTranslation();
-  const cargoText = order.cargoItems
-    .map(({ name, count }) => (count > 1 ? `${name}\u00a0×\u00a0${count}` : name))
-    .join(', ');
+  const cargoText = order.cargoItems.map((item) => formatCargoItem(item, t)).join(', ');
 
   return (
     <Card>
@@ -38,6 +36,12 @@ export default function JobCard({ order, city }) {
       <LabelledText label={t('orderDetails.comment')} text={order.comment} />
     </Card>
   );
+}
+
+// The stored name covers an item that this version's catalogue lacks.
+function formatCargoItem({ itemId, name, count }, t) {
+  const itemName = t(`cargo.items.${itemId}`, { defaultValue: name });
+  return count > 1 ? `${itemName}\u00a0×\u00a0${count}` : itemName;
 }
 
 function LabelledText({ label, text }) {

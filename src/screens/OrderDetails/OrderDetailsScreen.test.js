@@ -35,7 +35,7 @@ describe('a completed order', () => {
     await renderOrderDetails(
       createCompletedOrder({
         pickup: { ...PICKUP, details: { entrance: '2', floor: '3' } },
-        cargoItems: [{ itemId: 'box', name: 'Box', count: 12 }],
+        cargoItems: [{ itemId: 'box', name: 'Коробка', count: 12 }],
         comment: 'Enter from the yard',
       }),
     );

@@ -50,7 +50,7 @@ export default function TariffCard({ tariff }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: { flex: 1 },
   price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   unit: { lineHeight: typography.heading.lineHeight },

@@ -50,6 +50,12 @@ test('acceptance 8: warns of the fee, then cancels an assigned order', async ({ 
   ]);
 });
 
+test("labels the times of an order in a timezone other than the phone's", async ({ app, page }) => {
+  await launchActiveOrder(app, { cityId: 'vladivostok' });
+
+  await expect(page.getByText('Local time in Vladivostok').filter({ visible: true })).toBeVisible();
+});
+
 test('Retry after no crew places a new order at the price on the button', async ({ app, page }) => {
   const { customer } = await launchActiveOrder(app);
   await devServer.advanceClock({ minutes: 10 });

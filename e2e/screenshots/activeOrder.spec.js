@@ -76,7 +76,8 @@ test('en route', async ({ app, page, t, captureState }) => {
 
 test('a crew that loses its signal and is late', async ({ app, page, t, captureState }) => {
   const activeOrder = await launchActiveOrder(app, { status: 'en_route', moverCount: 0 });
-  const postVanPosition = () => postPositionAt(activeOrder, VAN_ADDRESS, { etaSeconds: 240 });
+  const postVanPosition = () =>
+    postPositionAt(activeOrder, VAN_ADDRESS, { heading: 250, etaSeconds: 240 });
   await postVanPosition();
   await expect(page.getByTestId('worker-marker')).toBeVisible();
 

@@ -90,6 +90,14 @@ describe('markers', () => {
     expect(ArrivalPanel).not.toHaveBeenCalled();
   });
 
+  it('hides the pin of the stop at which the van is parked', async () => {
+    const { server } = await renderActiveOrder(createCrewOrder('in_progress'));
+
+    await server.publishLocation('driver', { lat: 55.794, lon: 49.126 });
+
+    expect(getMapProps().pins).toMatchObject([{ label: 'B' }]);
+  });
+
   it('keeps the crew list when the map fails', async () => {
     await renderEnRoute();
 

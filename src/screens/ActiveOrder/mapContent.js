@@ -34,12 +34,20 @@ export function createMapContent(order, crew, approachPolyline) {
     return addCamera({ pins: [pickupPin], workers, routePolyline: approachPolyline });
   }
   if (order.status === 'arrived') {
-    const isPinCovered = workers.some(
-      (worker) => calculateDistanceMeters(worker, pickupPin) < MARKER_OVERLAP_METERS,
-    );
-    return addCamera({ pins: isPinCovered ? [] : [pickupPin], workers });
+    return addCamera({ pins: removeCoveredPins([pickupPin], workers), workers });
   }
-  return addCamera({ pins, workers, routePolyline: order.routePolyline });
+  return addCamera({
+    pins: removeCoveredPins(pins, workers),
+    workers,
+    routePolyline: order.routePolyline,
+  });
+}
+
+// The marker of a van parked at a stop would hide half of that stop's pin.
+function removeCoveredPins(pins, workers) {
+  return pins.filter((pin) =>
+    workers.every((worker) => calculateDistanceMeters(worker, pin) > MARKER_OVERLAP_METERS),
+  );
 }
 
 function addCamera({ pins, workers = [], routePolyline = null, pulseCenter = null }) {

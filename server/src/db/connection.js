@@ -27,6 +27,8 @@ export function connectDatabase(databaseUrl, logger, poolOptions) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    // JIT compilation outlasts the query itself, and a large address table would trigger it.
+    options: '-c jit=off',
     ...CONNECTION_OPTIONS,
     ...poolOptions,
   });

@@ -79,7 +79,7 @@ function summarizeCrew(crew, { texts, locale }) {
 }
 
 /**
- * Renders the tracking page. The template receives no phone number, price, comment or address detail.
+ * Renders the tracking page. The template receives no phone, price, comment or address detail.
  * @param {import('../models/order.js').Order} order
  * @param {{ locale: 'ru' | 'en', timezone: string, now: Date }} options
  * @returns {string}

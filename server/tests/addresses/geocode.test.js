@@ -89,6 +89,10 @@ describe('GET /geocode', () => {
     },
   );
 
+  it("lists a village's streets for its bare name", async () => {
+    expect(await getSuggestionTexts(server, 'салмачи')).toEqual(['Казань, Салмачи, улица Мира']);
+  });
+
   it('reads coordinates as a point', async () => {
     expect(await getSuggestions(server, '55.70000, 49.00000')).toMatchObject([
       { kind: 'point', lat: 55.7, lon: 49 },

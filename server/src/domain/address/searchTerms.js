@@ -8,6 +8,7 @@ import { STREET_TYPES } from './vocabulary.js';
 // Terms select the streets that are worth ranking. PostgreSQL only tests them for equality, so its
 // locale has no effect. Terms are stored: after changing their form, import the addresses again.
 
+const MAX_LOOKUP_TOKEN_COUNT = 10;
 const MIN_PREFIX_LENGTH = 2;
 const MAX_PREFIX_LENGTH = 10;
 const MIN_TYPO_STEM_LENGTH = 4;
@@ -40,7 +41,7 @@ function hasWords(tokens) {
 }
 
 function listNameTokens(interpretations) {
-  return interpretations.flatMap(({ nameTokens }) => nameTokens);
+  return interpretations.flatMap(({ nameTokens }) => nameTokens.slice(-MAX_LOOKUP_TOKEN_COUNT));
 }
 
 function listNumbers(tokens) {
@@ -86,12 +87,17 @@ export function createStreetTerms({ name, locality, isSuburban }, city) {
   return [...new Set(terms)];
 }
 
+function restrictLookups(lookups, requiredLookups) {
+  const requiredTerms = requiredLookups.flatMap(({ terms }) => terms);
+  return lookups.map((lookup) => ({ ...lookup, requiredTerms }));
+}
+
 /**
- * Returns the index lookups for a query. A street scores the weight of each lookup that it shares
- * a term with.
+ * Returns the index lookups for a query. A street scores a lookup's weight if it has one of its
+ * `terms` and one of its `requiredTerms`.
  * @param {Interpretation[]} interpretations
  * @param {string} cityId
- * @returns {{ weight: number, terms: string[] }[]}
+ * @returns {{ weight: number, terms: string[], requiredTerms: string[] }[]}
  */
 export function createTermLookups(interpretations, cityId) {
   // The last number is rarely part of the name, unless the name has no words: «квартал 164».
@@ -103,18 +109,32 @@ export function createTermLookups(interpretations, cityId) {
     : tokens.filter((token) => !isNumericToken(token)).map((token) => token.text);
   const starts = tokens.some(isSignificantToken) ? [] : listStarts(tokens, 'letter');
 
-  const createLookup = (field, values) => ({
-    weight: LOOKUP_WEIGHTS[field],
-    terms: formatTerms(cityId, field, values),
-  });
+  const createLookups = (field, values, listVariants = (value) => [value]) =>
+    [...new Set(values)].map((value) => {
+      const terms = formatTerms(cityId, field, listVariants(value));
+      return { weight: LOOKUP_WEIGHTS[field], terms, requiredTerms: terms };
+    });
+  const prefixes = words.map((word) => word.slice(0, MAX_PREFIX_LENGTH));
+  const byWord = [
+    ...createLookups('prefix', prefixes),
+    ...createLookups('typo', prefixes, listTypoVariants),
+  ];
+  const byDetail = [
+    ...createLookups('number', listNumbers(tokens)),
+    ...createLookups('type', listRareTypes(tokens)),
+    ...createLookups('start', starts),
+  ];
+  const byLocality = createLookups('locality', prefixes, (word) => [
+    word,
+    ...listTypoVariants(word),
+  ]);
+
+  // Hundreds of streets share a number or a locality. Only those that match more are read.
   return [
-    ...[...new Set(words)].flatMap((word) => [
-      createLookup('prefix', [word.slice(0, MAX_PREFIX_LENGTH)]),
-      createLookup('typo', listTypoVariants(word)),
-      createLookup('locality', [word.slice(0, MAX_PREFIX_LENGTH), ...listTypoVariants(word)]),
-    ]),
-    ...[...new Set(listNumbers(tokens))].map((number) => createLookup('number', [number])),
-    ...[...new Set(listRareTypes(tokens))].map((type) => createLookup('type', [type])),
-    ...[...new Set(starts)].map((start) => createLookup('start', [start])),
+    ...byWord,
+    ...(hasWords(tokens) ? restrictLookups(byDetail, [...byWord, ...byLocality]) : byDetail),
+    ...(tokensBesideHouse.length > 0
+      ? restrictLookups(byLocality, [...byWord, ...byDetail])
+      : byLocality),
   ];
 }

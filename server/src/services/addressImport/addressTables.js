@@ -31,6 +31,21 @@ export async function getAddressOrigin(tx, cityId) {
 }
 
 /**
+ * Lists a city's streets by name. Indexed in this order, similar names share table pages.
+ * @param {Database} tx
+ * @param {string} cityId
+ * @returns {Promise<{ id: number, locality: string, name: string, lat: number, lon: number }[]>}
+ */
+export function listStreets(tx, cityId) {
+  const { id, locality, name, lat, lon } = streets;
+  return tx
+    .select({ id, locality, name, lat, lon })
+    .from(streets)
+    .where(eq(streets.cityId, cityId))
+    .orderBy(name);
+}
+
+/**
  * Deletes a city's houses. Its streets keep their ids, which a search in progress may hold.
  * @param {Database} tx
  * @param {string} cityId
@@ -62,15 +77,15 @@ export async function insertStreets(tx, rows) {
     json_to_recordset(${JSON.stringify(rows)})
       as ("cityId" text, locality text, name text, lat float8, lon float8)
   ) with ordinality as source`;
+  const storedId = sql`(
+    select id from ${streets}
+    where (city_id, locality, name) = (source."cityId", source.locality, source.name)
+  )`;
+  // ON CONFLICT would use up an id for each street that already exists.
   await tx.execute(sql`
     insert into ${streets} (city_id, locality, name, lat, lon)
-    select "cityId", locality, name, lat, lon from ${source}
-    on conflict do nothing`);
-  const result = await tx.execute(sql`
-    select (
-      select id from ${streets}
-      where (city_id, locality, name) = (source."cityId", source.locality, source.name)
-    ) from ${source} order by ordinality`);
+    select "cityId", locality, name, lat, lon from ${source} where ${storedId} is null`);
+  const result = await tx.execute(sql`select ${storedId} from ${source} order by ordinality`);
   return result.rows.map(({ id }) => id);
 }
 

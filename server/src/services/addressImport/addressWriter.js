@@ -8,7 +8,8 @@ import * as tables from './addressTables.js';
 /** @import { City } from '../../domain/serviceArea.js' */
 /** @import { AddressRow } from './recordValidator.js' */
 
-const BATCH_SIZE = 2000;
+const HOUSE_BATCH_SIZE = 1000;
+const STREET_BATCH_SIZE = 200;
 
 /**
  * @typedef {object} AddressWriter
@@ -16,77 +17,76 @@ const BATCH_SIZE = 2000;
  * @property {() => Promise<number>} finishWriting Returns the count of inserted houses.
  */
 
+function identifyStreet(city, row) {
+  const locality = row.locality || (classifyPoint(city, row).inCity ? city.name : '');
+  const name = row.street || locality.split(', ').at(-1);
+  return { cityId: city.id, locality, name, lat: row.lat, lon: row.lon };
+}
+
+/** The bounding box also covers neighbouring villages, and leaves out some of the city's streets. */
+function isSuburbanStreet(city, street) {
+  if (street.locality === city.name) return false;
+  return !street.locality.includes(city.name) || !classifyPoint(city, street).inCity;
+}
+
+async function insertBatch(tx, city, rows) {
+  const addresses = rows.map((row) => ({ row, street: identifyStreet(city, row) }));
+  const groups = [
+    ...Map.groupBy(addresses, ({ street }) => `${street.locality}\n${street.name}`).values(),
+  ];
+  const streetIds = await tables.insertStreets(
+    tx,
+    groups.map(([{ street }]) => street),
+  );
+  const houses = groups.flatMap((group, groupIndex) =>
+    group.map(({ row }) => ({
+      streetId: streetIds[groupIndex],
+      number: parseHouseNumber(row.house).number,
+      label: row.house,
+      gridCell: calculateGridCell(row),
+      lat: row.lat,
+      lon: row.lon,
+    })),
+  );
+  return tables.insertHouses(tx, houses);
+}
+
+async function indexCityStreets(tx, city, isSample) {
+  const streets = await tables.listStreets(tx, city.id);
+  while (streets.length > 0) {
+    const rows = streets.splice(0, STREET_BATCH_SIZE).map((street) => {
+      const isSuburban = isSuburbanStreet(city, street);
+      const searchTerms = createStreetTerms({ ...street, isSuburban }, city);
+      return { id: street.id, searchTerms, isSuburban, isSample };
+    });
+    await tables.indexStreets(tx, rows);
+  }
+}
+
 /**
- * Returns a writer that stores one city's addresses in batches. It keeps the city's streets in
- * memory, and at most one batch of houses.
+ * Returns a writer that stores one city's addresses, holding at most one batch in memory.
  * @param {Database} tx
  * @param {City} city
  * @param {{ isSample?: boolean, shouldReplace?: boolean }} options
  * @returns {Promise<AddressWriter>}
  */
 export async function openAddressWriter(tx, city, { isSample = false, shouldReplace = false }) {
-  const streetsByKey = new Map();
-  const pendingStreets = [];
-  const pendingHouses = [];
+  const pendingRows = [];
   let insertedCount = 0;
 
-  function registerStreet(row) {
-    const { inCity } = classifyPoint(city, row);
-    const locality = row.locality || (inCity ? city.name : '');
-    const name = row.street || locality.split(', ').at(-1);
-    const key = `${locality}\n${name}`;
-    if (!streetsByKey.has(key)) {
-      const street = {
-        cityId: city.id,
-        locality,
-        name,
-        lat: row.lat,
-        lon: row.lon,
-        isSuburban: true,
-      };
-      streetsByKey.set(key, street);
-      pendingStreets.push(street);
-    }
-    const street = streetsByKey.get(key);
-    // The bounding box also covers neighbouring villages, which rank as suburbs.
-    if (locality === city.name || (inCity && locality.includes(city.name))) {
-      street.isSuburban = false;
-    }
-    return street;
-  }
-
-  async function flushBatch() {
-    const streetIds = await tables.insertStreets(tx, pendingStreets);
-    pendingStreets.splice(0).forEach((street, index) => (street.id = streetIds[index]));
-    const houseRows = pendingHouses.splice(0).map(({ street, row }) => ({
-      streetId: street.id,
-      number: parseHouseNumber(row.house).number,
-      label: row.house,
-      gridCell: calculateGridCell(row),
-      lat: row.lat,
-      lon: row.lon,
-    }));
-    insertedCount += await tables.insertHouses(tx, houseRows);
+  async function flushRows() {
+    insertedCount += await insertBatch(tx, city, pendingRows.splice(0));
   }
 
   async function writeRow(row) {
-    pendingHouses.push({ street: registerStreet(row), row });
-    if (pendingHouses.length === BATCH_SIZE) await flushBatch();
+    pendingRows.push(row);
+    if (pendingRows.length === HOUSE_BATCH_SIZE) await flushRows();
   }
 
   async function finishWriting() {
-    await flushBatch();
-    const streets = [...streetsByKey.values()];
-    while (streets.length > 0) {
-      const streetRows = streets.splice(0, BATCH_SIZE).map((street) => ({
-        id: street.id,
-        searchTerms: createStreetTerms(street, city),
-        isSuburban: street.isSuburban,
-        isSample,
-      }));
-      await tables.indexStreets(tx, streetRows);
-    }
+    await flushRows();
     if (shouldReplace) await tables.deleteEmptyStreets(tx, city.id);
+    await indexCityStreets(tx, city, isSample);
     return insertedCount;
   }
 

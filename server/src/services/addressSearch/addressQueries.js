@@ -27,9 +27,13 @@ export const selectCandidateStreets = definePreparedQuery('select_candidate_stre
       isSuburban: streets.isSuburban,
     })
     .from(
-      sql`json_to_recordset(${sql.placeholder('lookups')}) as lookup (weight integer, terms text[])`,
+      sql`json_to_recordset(${sql.placeholder('lookups')})
+        as lookup (weight integer, terms text[], "requiredTerms" text[])`,
     )
-    .innerJoin(streets, sql`${streets.searchTerms} && lookup.terms`)
+    .innerJoin(
+      streets,
+      sql`${streets.searchTerms} && lookup.terms and ${streets.searchTerms} && lookup."requiredTerms"`,
+    )
     .groupBy(streets.id)
     .orderBy(
       sql`sum(lookup.weight) desc`,

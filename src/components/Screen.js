@@ -50,7 +50,7 @@ export default function Screen({
           variant="headline"
           align="center"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.fill}
         >
           {title}

@@ -74,6 +74,14 @@ module.exports = defineConfig([
     files: JEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [APP_TO_SERVER_ZONE] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'Await fc.assert: it returns a promise, so a failing property would pass.',
+        },
+      ],
     },
   },
   {

@@ -60,17 +60,17 @@ it.each(Object.keys(CARGO_PRESETS))('finds a class for the %s preset', (presetId
   expect(recommendForCounts(CARGO_PRESETS[presetId]).tariff).not.toBeNull();
 });
 
-it('never recommends a smaller class after an item is added', () => {
+it('never recommends a smaller class after an item is added', async () => {
   const property = fc.property(cargoArbitrary, lineArbitrary, (cargoLines, addedLine) => {
     expect(getClassRank([...cargoLines, addedLine])).toBeGreaterThanOrEqual(
       getClassRank(cargoLines),
     );
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('recommends a body that holds every item', () => {
+it('recommends a body that holds every item', async () => {
   const property = fc.property(cargoArbitrary, (cargoLines) => {
     const { tariff } = recommendVehicle(cargoLines, TARIFFS);
     fc.pre(tariff !== null);
@@ -78,5 +78,5 @@ it('recommends a body that holds every item', () => {
     expect(cargoLines.filter((line) => !canHoldItem(tariff, line.item))).toEqual([]);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });

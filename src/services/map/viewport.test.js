@@ -48,14 +48,14 @@ describe('calculateViewport', () => {
 });
 
 describe('getVisibleCenter', () => {
-  it('returns the point that the viewport was calculated for', () => {
+  it('returns the point that the viewport was calculated for', async () => {
     const points = fc.record({
       lat: fc.double({ min: 40, max: 70, noNaN: true }),
       lon: fc.double({ min: 20, max: 170, noNaN: true }),
     });
     const paddings = fc.record({ top: fc.nat(200), bottom: fc.nat(600) });
 
-    fc.assert(
+    await fc.assert(
       fc.property(points, paddings, (point, padding) => {
         const viewport = calculateViewport({ points: [point] }, padding, SIZE);
 

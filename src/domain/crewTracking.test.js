@@ -50,12 +50,12 @@ it.each([
   expect(partitionMovers(crew).passengers).toHaveLength(passengerCount);
 });
 
-it('puts every located mover in exactly one group', () => {
+it('puts every located mover in exactly one group', async () => {
   const location = fc.option(
     fc.nat(50).map((step) => createLocation({ lat: 55.78 + step / 10_000 })),
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(location, { minLength: 1, maxLength: 5 }), (locations) => {
       const crew = locations.map((memberLocation, id) => ({ id, location: memberLocation }));
       const { passengers, loneMovers } = partitionMovers(crew);

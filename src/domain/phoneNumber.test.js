@@ -35,8 +35,8 @@ describe('parsePhoneInput', () => {
     expect(parsePhoneInput(text)).toBeNull();
   });
 
-  it('ignores the prefix and the separators', () => {
-    fc.assert(
+  it('ignores the prefix and the separators', async () => {
+    await fc.assert(
       fc.property(
         prefixArbitrary,
         nationalDigitsArbitrary,
@@ -65,24 +65,24 @@ describe('formatPhoneInput', () => {
     expect(formatPhoneInput(text)).toBe(expectedText);
   });
 
-  it('keeps a number that is typed key by key', () => {
-    fc.assert(
+  it('keeps a number that is typed key by key', async () => {
+    await fc.assert(
       fc.property(prefixArbitrary, nationalDigitsArbitrary, (prefix, digits) => {
         expect(parsePhoneInput(typeText(prefix + digits))).toBe(`+7${digits}`);
       }),
     );
   });
 
-  it('keeps a number that is pasted after the prefix', () => {
-    fc.assert(
+  it('keeps a number that is pasted after the prefix', async () => {
+    await fc.assert(
       fc.property(prefixArbitrary, nationalDigitsArbitrary, (prefix, digits) => {
         expect(parsePhoneInput(formatPhoneInput(`+7 ${prefix}${digits}`))).toBe(`+7${digits}`);
       }),
     );
   });
 
-  it('removes one digit for each Backspace', () => {
-    fc.assert(
+  it('removes one digit for each Backspace', async () => {
+    await fc.assert(
       fc.property(fc.stringMatching(/^9\d{0,9}$/), (digits) => {
         const text = formatPhoneInput(typeText(digits).slice(0, -1));
         expect(text.replace(/\D/g, '')).toBe(`7${digits.slice(0, -1)}`);

@@ -1,30 +1,7 @@
+import { CREW } from './crewFixtures';
 import { createCost, createOrder } from './fixtures';
 
 /** @import { Order } from '../api/schema' */
-
-const MOVER = {
-  id: 'worker-2',
-  role: 'mover',
-  displayName: 'Ильдар',
-  vehiclePlate: null,
-  vehicleModel: null,
-  vetted: true,
-  phoneE164: null,
-  location: null,
-};
-
-const CREW = [
-  {
-    ...MOVER,
-    id: 'worker-1',
-    role: 'driver',
-    displayName: 'Рустам',
-    vehiclePlate: 'А 482 ВК 116',
-    vehicleModel: 'ГАЗель Next',
-  },
-  MOVER,
-  { ...MOVER, id: 'worker-3', displayName: 'Сергей' },
-];
 
 /**
  * @param {Partial<Order>} [overrides]

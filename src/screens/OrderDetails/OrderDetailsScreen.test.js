@@ -17,7 +17,7 @@ describe('a completed order', () => {
     ['the amount and the billed hours', /Amount to pay.*4,500 ₽Billed hours: 2.5 h/],
     ['the cost lines', /2,250 ₽Movers.*2,750 ₽Suburb, 0 km0 ₽.*10%−500 ₽Total4,500 ₽/],
     ['the cause of the difference', /30 min longer than estimated: \+900 ₽/],
-    ['the crew', /Рустам, driverГАЗель Next · А 482 ВК 116.*Ильдар, Сергей/],
+    ['the crew', /Рустам, driverГАЗель Next · К 482 МТ 116.*Артём, Тимур/],
     ['every status time', /21 Dec, 10:00.*10:00.*10:02.*10:04.*10:21.*10:25.*completed12:48/],
   ])('shows %s', async (_description, expectedText) => {
     await renderOrderDetails();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import CityPicker from '../../components/CityPicker';
+import FieldError from '../../components/FieldError';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -56,11 +57,7 @@ export default function CityField({ control, name }) {
         </Text>
         <Icon name="chevron-down" size={20} color="textSecondary" />
       </Touchable>
-      {fieldState.error && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
       {isHintVisible && (
         <Text variant="caption" color="textSecondary" aria-live="polite">
           {t(`profileSetup.cityDetection.${detection.status}`)}

@@ -5,6 +5,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { verifySignInCode } from '../../api/auth';
 import Button from '../../components/Button';
+import FieldError from '../../components/FieldError';
 import { playErrorHaptic } from '../../components/haptics';
 import IconCircle from '../../components/IconCircle';
 import KeyboardScrollContent from '../../components/KeyboardScrollContent';
@@ -86,9 +87,7 @@ export default function CodeStep({ sentCode: { phoneE164, resendAt }, onResent, 
         </View>
         <CodeField value={code} onChange={changeCode} isInvalid={isCodeRejected} />
         {verification.isError && (
-          <Text variant="callout" color="danger" align="center" role="alert" aria-live="polite">
-            {formatError(verification.error)}
-          </Text>
+          <FieldError message={formatError(verification.error)} variant="callout" align="center" />
         )}
         {resend.errorMessage && <Notice tone="danger" message={resend.errorMessage} />}
         <ResendButton

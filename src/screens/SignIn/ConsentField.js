@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import FieldError from '../../components/FieldError';
 import { playSelectionHaptic } from '../../components/haptics';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
@@ -56,11 +57,7 @@ export default function ConsentField({ control, name }) {
           </Text>
         </Touchable>
       </View>
-      {fieldState.error && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite" style={styles.error}>
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} style={styles.error} />
       <ConsentSheet
         isVisible={isTextVisible}
         onAccept={() => setConsent(true)}

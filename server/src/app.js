@@ -28,12 +28,13 @@ import { trackingPageRouter } from './routes/trackingPageRouter.js';
 export function createApp(context, middlewares) {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
-  app.set('etag', false);
+  app.disable('etag');
+  app.disable('x-powered-by');
   app.request.context = context;
 
   app.use(logRequest);
-  // TLS ends at the operator's proxy, so the server cannot tell whether HTTPS is available.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  // Helmet's other headers concern HTML, so only the tracking page sends them.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   app.use((req, res, next) => {
     res.setHeader('X-Server-Time', context.clock.getCurrentTime().toISOString());
     res.setHeader('Cache-Control', 'no-store');

@@ -118,6 +118,16 @@ describe('the page', () => {
     expect((await getPage(url)).text).toContain('&lt;b&gt;дом&lt;/b&gt; &amp; двор');
   });
 
+  it.each([
+    ['content-security-policy', "script-src 'self'"],
+    ['referrer-policy', 'no-referrer'],
+    ['cache-control', 'no-store'],
+  ])('sends %s with %s', async (headerName, expectedValue) => {
+    const { url } = await shareOrderInStatus('searching');
+
+    expect((await getPage(url)).headers[headerName]).toContain(expectedValue);
+  });
+
   it('refers only to assets that this server serves', async () => {
     const { url } = await shareOrderInStatus('en_route');
     const references = [...(await getPage(url)).text.matchAll(/(?:href|src)="(.+?)"/g)];

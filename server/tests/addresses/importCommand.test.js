@@ -31,7 +31,7 @@ describe('npm run import:addresses', () => {
     expect(output).toEqual({
       stdout: 'kazan: 1 addresses added\nRejected rows: 1 invalid, 0 outside every service area\n',
       stderr:
-        'addresses.csv: line 3 rejected: lat "север" is not a number from -90 to 90\naddresses.csv: 2 rows read\n',
+        'addresses.csv: line 3 rejected: lat "север" is not a decimal number from -90 to 90\naddresses.csv: 2 rows read\n',
     });
   });
 

@@ -60,24 +60,24 @@ describe('parseQuery', () => {
     expect(describeQuery('Садовая 2-я')).toEqual([{ name: 'садовая 2', house: null }]);
   });
 
-  it('returns at most 15 interpretations of any text', () => {
+  it('returns at most 15 interpretations of any text', async () => {
     const textArbitrary = fc.string({
       unit: fc.constantFrom(...'12 ,-/кдiatsk'),
       maxLength: 200,
       size: 'max',
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(textArbitrary, (text) => {
         expect(parseQuery(text).length).toBeLessThanOrEqual(15);
       }),
     );
   });
 
-  it('reads every spelling of a building the same way', () => {
+  it('reads every spelling of a building the same way', async () => {
     const markerArbitrary = fc.constantFrom('к', ' к ', 'К', 'k', ' корп. ', ', корпус ');
 
-    fc.assert(
+    await fc.assert(
       fc.property(
         nameArbitrary,
         numberArbitrary,
@@ -97,8 +97,8 @@ describe('parseQuery', () => {
     ['decomposed letters', (query) => query.normalize('NFD')],
     ['spacing and commas', (query) => `  ${query.replace(' ', ' ,\u00A0')} `],
     ['a postal code and an apartment', (query) => `420111, ${query}, кв. 4, подъезд 2`],
-  ])('ignores %s', (_, retypeQuery) => {
-    fc.assert(
+  ])('ignores %s', async (_, retypeQuery) => {
+    await fc.assert(
       fc.property(nameArbitrary, numberArbitrary, (name, number) => {
         const query = `${name} ${number}`;
         expect(describeQuery(retypeQuery(query))).toEqual(describeQuery(query));
@@ -108,12 +108,12 @@ describe('parseQuery', () => {
 });
 
 describe('normalizeSpelling', () => {
-  it('is idempotent', () => {
+  it('is idempotent', async () => {
     const textArbitrary = fc.string({
       unit: fc.oneof(letterArbitrary, fc.string({ maxLength: 1 })),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(textArbitrary.map(normalizeSpelling), (text) => {
         expect(normalizeSpelling(text)).toBe(text);
       }),
@@ -122,8 +122,8 @@ describe('normalizeSpelling', () => {
 });
 
 describe('street matching', () => {
-  it('finds a street by any prefix of its name', () => {
-    fc.assert(
+  it('finds a street by any prefix of its name', async () => {
+    await fc.assert(
       fc.property(nameArbitrary, fc.integer({ min: 2, max: 12 }), (name, length) => {
         expect(isStreetFound(`улица ${name}`, name.slice(0, length))).toBe(true);
       }),
@@ -138,8 +138,8 @@ describe('street matching', () => {
       'two swapped letters',
       (letters, index) => letters.toSpliced(index, 2, letters[index + 1], letters[index]),
     ],
-  ])('finds a street typed with %s', (_, addTypo) => {
-    fc.assert(
+  ])('finds a street typed with %s', async (_, addTypo) => {
+    await fc.assert(
       fc.property(nameArbitrary, fc.nat(), letterArbitrary, (name, position, letter) => {
         const typedName = addTypo([...name], position % (name.length - 1), letter).join('');
         expect(isStreetFound(`улица ${name}`, `${typedName} 5`)).toBe(true);

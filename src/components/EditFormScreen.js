@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import Button from './Button';
 import DiscardChangesDialog from './DiscardChangesDialog';
+import FormScreen from './FormScreen';
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
-import KeyboardScrollContent from './KeyboardScrollContent';
 import OfflineBanner from './OfflineBanner';
-import Screen from './Screen';
 import { showErrorToast } from './ToastHost';
 
 /**
@@ -46,17 +45,14 @@ export default function EditFormScreen({
   }, [isSuccess, navigation]);
 
   return (
-    <Screen
+    <FormScreen
       title={title}
       onBack={navigation.goBack}
-      background="surface"
       footer={<Button title={submitTitle} isLoading={isPending} onPress={submitForm} />}
     >
-      <KeyboardScrollContent>
-        <OfflineBanner message={t('offline.title')} />
-        {children}
-      </KeyboardScrollContent>
+      <OfflineBanner message={t('offline.title')} />
+      {children}
       <DiscardChangesDialog hasChanges={hasChanges && !isSuccess} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -11,7 +11,7 @@ import Text from './Text';
 
 /**
  * A sheet over a dimmed screen. A swipe down, the backdrop and Android's Back call `onClose`.
- * It does not avoid the keyboard: text input belongs on a `Screen`.
+ * It does not avoid the keyboard: text input belongs on a `FormScreen`.
  * @param {{
  *   isVisible: boolean,
  *   onClose: () => void,

@@ -1,18 +1,13 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useStyles } from '../theme';
 import BrandHeader from './BrandHeader';
+import KeyboardForm from './KeyboardForm';
 import Text from './Text';
 
-// The space that an error or a notice needs under the focused field's caret.
-const FIELD_MESSAGE_HEIGHT = 80;
-
 /**
- * A form under the brand's artwork, for the screens outside the navigator. `footer` stays above
- * the keyboard, and the focused field above `footer`.
+ * A form under the brand's artwork, for the screens outside the navigator.
  * @param {{
  *   title: string,
  *   subtitle: string,
@@ -24,14 +19,12 @@ const FIELD_MESSAGE_HEIGHT = 80;
 export default function OnboardingLayout({ title, subtitle, headerAction, footer, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+    <View style={styles.screen}>
       <View style={[styles.statusBar, { height: insets.top }]} />
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
-        keyboardShouldPersistTaps="handled"
+      <KeyboardForm
+        footer={<View style={styles.footer}>{footer}</View>}
         bounces={false}
         contentContainerStyle={styles.content}
       >
@@ -47,15 +40,7 @@ export default function OnboardingLayout({ title, subtitle, headerAction, footer
           </View>
           {children}
         </View>
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={styles.footer}
-        >
-          {footer}
-        </View>
-      </KeyboardStickyView>
+      </KeyboardForm>
     </View>
   );
 }

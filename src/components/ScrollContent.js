@@ -1,21 +1,18 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { spacing } from '../theme';
+
+export const CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: spacing.md,
+  padding: spacing.lg,
+  paddingTop: spacing.xs,
+};
 
 /**
  * The scrolling body of a screen, with the gutter and the gap between cards.
  * @param {import('react-native').ScrollViewProps} props
  */
 export default function ScrollContent(props) {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...props}
-    />
-  );
+  return <ScrollView contentContainerStyle={CONTENT_STYLE} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-});

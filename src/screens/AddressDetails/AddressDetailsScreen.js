@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
+import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../components/FormTextField';
 import ListRow from '../../components/ListRow';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
 import StopMarker from '../../components/StopMarker';
 import Text from '../../components/Text';
 import { formatPhoneInput } from '../../domain/phoneNumber';
@@ -45,48 +44,45 @@ export default function AddressDetailsScreen({ navigation, route }) {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('addressDetails.title')}
-      background="surface"
       onBack={navigation.goBack}
       footer={<Button title={t('common.done')} onPress={navigation.goBack} />}
     >
-      <ScrollContent>
-        <ListRow title={stop.text} leading={<StopMarker isPickup={stopIndex === 0} />} />
-        <View style={styles.row}>
-          {NUMBER_FIELD_NAMES.map((name) => (
-            <FormTextField
-              key={name}
-              control={control}
-              name={name}
-              label={t(`addressDetails.${name}`)}
-              keyboardType="numbers-and-punctuation"
-              style={styles.numberField}
-            />
-          ))}
-        </View>
-        <LiftField control={control} />
-        <ListRow
-          title={t('addressDetails.contactTitle')}
-          subtitle={t('addressDetails.contactHint')}
-          style={styles.contactHeading}
-        />
-        <FormTextField
-          control={control}
-          name="contactName"
-          label={t('addressDetails.contactName')}
-          autoCapitalize="words"
-        />
-        <FormTextField
-          control={control}
-          name="contactPhone"
-          label={t('addressDetails.contactPhone')}
-          placeholder="+7"
-          inputMode="tel"
-          formatText={formatPhoneInput}
-        />
-      </ScrollContent>
-    </Screen>
+      <ListRow title={stop.text} leading={<StopMarker isPickup={stopIndex === 0} />} />
+      <View style={styles.row}>
+        {NUMBER_FIELD_NAMES.map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`addressDetails.${name}`)}
+            keyboardType="numbers-and-punctuation"
+            style={styles.numberField}
+          />
+        ))}
+      </View>
+      <LiftField control={control} />
+      <ListRow
+        title={t('addressDetails.contactTitle')}
+        subtitle={t('addressDetails.contactHint')}
+        style={styles.contactHeading}
+      />
+      <FormTextField
+        control={control}
+        name="contactName"
+        label={t('addressDetails.contactName')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="contactPhone"
+        label={t('addressDetails.contactPhone')}
+        placeholder="+7"
+        inputMode="tel"
+        formatText={formatPhoneInput}
+      />
+    </FormScreen>
   );
 }
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
+import FormScreen from '../../components/FormScreen';
 import TextField from '../../components/TextField';
 import { useOrderForm } from '../../hooks/useOrderForm';
 import { useConfig } from '../../hooks/useReferenceData';
@@ -20,9 +19,8 @@ export default function CommentScreen({ navigation }) {
   const { draft, errors } = useOrderForm();
 
   return (
-    <Screen
+    <FormScreen
       title={t('home.comment')}
-      background="surface"
       onBack={navigation.goBack}
       footer={
         <Button
@@ -32,23 +30,21 @@ export default function CommentScreen({ navigation }) {
         />
       }
     >
-      <ScrollContent>
-        <TextField
-          multiline
-          autoFocus
-          label={t('comment.label')}
-          placeholder={t('comment.placeholder')}
-          value={draft.comment}
-          onChangeText={(comment) => updateDraft({ comment })}
-          error={errors.comment?.message}
-          hint={t('comment.counter', {
-            length: Array.from(draft.comment).length,
-            max: maxCommentLength,
-          })}
-          style={styles.field}
-        />
-      </ScrollContent>
-    </Screen>
+      <TextField
+        multiline
+        autoFocus
+        label={t('comment.label')}
+        placeholder={t('comment.placeholder')}
+        value={draft.comment}
+        onChangeText={(comment) => updateDraft({ comment })}
+        error={errors.comment?.message}
+        hint={t('comment.counter', {
+          length: Array.from(draft.comment).length,
+          max: maxCommentLength,
+        })}
+        style={styles.field}
+      />
+    </FormScreen>
   );
 }
 

@@ -6,11 +6,10 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { verifySignInCode } from '../../api/auth';
 import Button from '../../components/Button';
 import FieldError from '../../components/FieldError';
+import FormScreen from '../../components/FormScreen';
 import { playErrorHaptic } from '../../components/haptics';
 import IconCircle from '../../components/IconCircle';
-import KeyboardScrollContent from '../../components/KeyboardScrollContent';
 import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { showToast } from '../../components/ToastHost';
 import { formatPhone } from '../../domain/phoneNumber';
@@ -61,10 +60,9 @@ export default function CodeStep({ sentCode: { phoneE164, resendAt }, onResent, 
   }
 
   return (
-    <Screen
+    <FormScreen
       title={t('signIn.code.screenTitle')}
       onBack={onBack}
-      background="surface"
       footer={
         <Button
           title={t('signIn.code.submit')}
@@ -74,30 +72,28 @@ export default function CodeStep({ sentCode: { phoneE164, resendAt }, onResent, 
         />
       }
     >
-      <KeyboardScrollContent>
-        <View style={styles.introduction}>
-          <IconCircle name="chatbubble-ellipses-outline" tone="success" size={64} />
-          <Text variant="title" align="center" role="heading" style={styles.title}>
-            {t('signIn.code.title')}
-          </Text>
-          <Text variant="callout" color="textSecondary" align="center">
-            {t('signIn.code.sentTo')}
-          </Text>
-          <Text variant="headline">{formatPhone(phoneE164)}</Text>
-        </View>
-        <CodeField value={code} onChange={changeCode} isInvalid={isCodeRejected} />
-        {verification.isError && (
-          <FieldError message={formatError(verification.error)} variant="callout" align="center" />
-        )}
-        {resend.errorMessage && <Notice tone="danger" message={resend.errorMessage} />}
-        <ResendButton
-          key={resendAt.getTime()}
-          resendAt={resendAt}
-          isSending={resend.isSending}
-          onPress={() => resend.sendCode(phoneE164)}
-        />
-      </KeyboardScrollContent>
-    </Screen>
+      <View style={styles.introduction}>
+        <IconCircle name="chatbubble-ellipses-outline" tone="success" size={64} />
+        <Text variant="title" align="center" role="heading" style={styles.title}>
+          {t('signIn.code.title')}
+        </Text>
+        <Text variant="callout" color="textSecondary" align="center">
+          {t('signIn.code.sentTo')}
+        </Text>
+        <Text variant="headline">{formatPhone(phoneE164)}</Text>
+      </View>
+      <CodeField value={code} onChange={changeCode} isInvalid={isCodeRejected} />
+      {verification.isError && (
+        <FieldError message={formatError(verification.error)} variant="callout" align="center" />
+      )}
+      {resend.errorMessage && <Notice tone="danger" message={resend.errorMessage} />}
+      <ResendButton
+        key={resendAt.getTime()}
+        resendAt={resendAt}
+        isSending={resend.isSending}
+        onPress={() => resend.sendCode(phoneE164)}
+      />
+    </FormScreen>
   );
 }
 

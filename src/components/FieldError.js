@@ -1,14 +1,14 @@
-import Text from './Text';
+import LiveText from './LiveText';
 
 /**
  * The error under a field. Renders nothing without `message`.
- * @param {import('react').ComponentProps<typeof Text> & { message?: string | null }} props
+ * @param {import('react').ComponentProps<typeof LiveText> & { message?: string | null }} props
  */
 export default function FieldError({ message, ...props }) {
   if (!message) return null;
   return (
-    <Text variant="caption" color="danger" role="alert" aria-live="polite" {...props}>
+    <LiveText variant="caption" color="danger" role="alert" {...props}>
       {message}
-    </Text>
+    </LiveText>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, TONES, useTheme } from '../theme';
 import Icon from './Icon';
-import Text from './Text';
+import LiveText from './LiveText';
 import Touchable from './Touchable';
 
 /**
@@ -25,16 +25,15 @@ export default function Notice({ message, tone = 'neutral', icon, onPress, style
   return (
     <Container onPress={onPress} style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon ?? defaultIcon} size={20} color={text} />
-      <Text
+      <LiveText
         variant="caption"
         weight="medium"
         color={text}
         role={isError ? 'alert' : undefined}
-        aria-live="polite"
         style={styles.message}
       >
         {message}
-      </Text>
+      </LiveText>
       {onPress && <Icon name="chevron-forward" size={16} color={text} />}
     </Container>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, useStyles } from '../theme';
 import { playSelectionHaptic } from './haptics';
 import IconButton from './IconButton';
-import Text from './Text';
+import LiveText from './LiveText';
 
 /**
  * A counter from 0 to `max`. `text` replaces the bare number.
@@ -42,15 +42,11 @@ export default function Stepper({
         disabled={value <= 0}
         onPress={() => changeValue(value - 1)}
       />
-      <Text
-        variant="caption"
-        weight="semibold"
-        align="center"
-        aria-live="polite"
-        style={styles.value}
-      >
-        {text ?? value}
-      </Text>
+      <View style={styles.value}>
+        <LiveText variant="caption" weight="semibold" align="center">
+          {text ?? String(value)}
+        </LiveText>
+      </View>
       <IconButton
         icon="add"
         size={20}
@@ -71,6 +67,6 @@ const createStyles = (colors) =>
       borderRadius: radii.pill,
       backgroundColor: colors.surfaceMuted,
     },
-    // The text overlaps the buttons' empty edges and lets touches through to them.
+    // The text overlaps the buttons' empty edges. On Android only a View can let touches through.
     value: { minWidth: 32, marginHorizontal: -10, pointerEvents: 'none' },
   });

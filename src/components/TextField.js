@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, useStyles, useTheme } from '../theme';
+import FieldError from './FieldError';
 import Text from './Text';
 
 /**
@@ -57,11 +58,7 @@ export default function TextField({
         />
         {trailing}
       </View>
-      {error && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
       {hint && (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import Icon from '../components/Icon';
 import Text from '../components/Text';
@@ -14,13 +14,17 @@ const ICON_BY_ROUTE = {
   Profile: 'person',
 };
 
+// iOS has no trait for `tablist` or `tab`. VoiceOver reads the children of a `tabbar` as tabs.
+const BAR_ROLE_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...BAR_ROLE_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const icon = ICON_BY_ROUTE[route.name];

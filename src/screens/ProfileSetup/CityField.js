@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import CityPicker from '../../components/CityPicker';
 import FieldError from '../../components/FieldError';
 import Icon from '../../components/Icon';
+import LiveText from '../../components/LiveText';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useCity } from '../../hooks/useReferenceData';
@@ -59,9 +60,9 @@ export default function CityField({ control, name }) {
       </Touchable>
       <FieldError message={fieldState.error?.message} />
       {isHintVisible && (
-        <Text variant="caption" color="textSecondary" aria-live="polite">
+        <LiveText variant="caption" color="textSecondary">
           {t(`profileSetup.cityDetection.${detection.status}`)}
-        </Text>
+        </LiveText>
       )}
       <CityPicker
         isVisible={isPickerVisible}

@@ -10,6 +10,7 @@ import { rateOrder } from '../../api/orders';
 import Avatar from '../../components/Avatar';
 import EditFormScreen from '../../components/EditFormScreen';
 import FormTextField from '../../components/FormTextField';
+import LiveText from '../../components/LiveText';
 import StarRating from '../../components/StarRating';
 import Text from '../../components/Text';
 import { showToast } from '../../components/ToastHost';
@@ -34,10 +35,7 @@ export default function RatingScreen({ route }) {
     resolver: zodResolver(schema),
     defaultValues: { starCount: route.params.starCount, comment: order.rating?.comment ?? '' },
   });
-  const { value: starCount, onChange: setStarCount } = useController({
-    control,
-    name: 'starCount',
-  }).field;
+  const { field: starCountField } = useController({ control, name: 'starCount' });
 
   async function saveRating(rating) {
     cacheOrder(await rateOrder(order.id, rating));
@@ -63,10 +61,10 @@ export default function RatingScreen({ route }) {
         <Text variant="callout" color="textSecondary" align="center">
           {order.crew.map((member) => member.displayName).join(', ')}
         </Text>
-        <Text variant="title" align="center" aria-live="polite" style={styles.meaning}>
-          {t(`rating.meaning.${starCount}`)}
-        </Text>
-        <StarRating value={starCount} onChange={setStarCount} size={40} />
+        <LiveText variant="title" align="center" style={styles.meaning}>
+          {t(`rating.meaning.${starCountField.value}`)}
+        </LiveText>
+        <StarRating value={starCountField.value} onChange={starCountField.onChange} size={40} />
       </View>
       <FormTextField
         control={control}

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -7,6 +8,8 @@ import { rejectAfterTimeout } from './rejectAfterTimeout';
 const CHANNEL_ID = 'orders';
 // iOS leaves the token request pending for as long as APNs is unreachable.
 const DEVICE_TOKEN_TIMEOUT_MS = 15_000;
+// Android 13 and later give the same response before the first prompt and after one refusal.
+const PROMPT_MARKER_KEY = 'hasRequestedPushPermission';
 
 /**
  * @typedef {object} PushMessage
@@ -28,8 +31,11 @@ const DEVICE_TOKEN_TIMEOUT_MS = 15_000;
 /** @type {PushService['getPermissionStatus']} */
 async function getPermissionStatus() {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  // Android 13 and later report 'denied' before the first prompt too.
-  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  if (status !== 'denied' || !canAskAgain) {
+    return status;
+  }
+  const hasPrompted = (await AsyncStorage.getItem(PROMPT_MARKER_KEY)) !== null;
+  return hasPrompted ? 'denied' : 'undetermined';
 }
 
 async function requestPermissionIfUndetermined() {
@@ -38,6 +44,7 @@ async function requestPermissionIfUndetermined() {
     return currentStatus;
   }
   const { status } = await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(PROMPT_MARKER_KEY, 'true');
   return status;
 }
 

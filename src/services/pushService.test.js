@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -22,6 +23,8 @@ const NOT_REQUESTED = Platform.select({
   ios: { status: 'undetermined', canAskAgain: true },
   android: { status: 'denied', canAskAgain: true },
 });
+
+beforeEach(() => AsyncStorage.clear());
 
 describe('getPermissionStatus', () => {
   it.each([
@@ -64,6 +67,17 @@ describe('register', () => {
     await registerDevice();
 
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('does not prompt again after a refusal, although Android would allow it', async () => {
+    const firstRefusal = { status: 'denied', canAskAgain: true };
+    Notifications.requestPermissionsAsync.mockResolvedValue(firstRefusal);
+    await registerDevice();
+    Notifications.getPermissionsAsync.mockResolvedValue(firstRefusal);
+
+    await registerDevice();
+
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   it('returns null when the token request fails', async () => {

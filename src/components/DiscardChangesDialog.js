@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -20,6 +20,12 @@ export default function DiscardChangesDialog({ hasChanges }) {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+
+  // iOS can freeze if a modal opens while a native back action is being cancelled
+  // (software-mansion/react-native-screens#2125), so with changes only the Back button leaves.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasChanges });
+  }, [navigation, hasChanges]);
 
   function leaveScreen() {
     closeDialog();

@@ -12,6 +12,8 @@ const COLLAPSED_HEIGHT = 76;
 // The sheet appends the height of its content as the second snap point.
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
 const EXPANDED_INDEX = 1;
+// When its container is resized, the sheet ignores a move to position 0.
+const MIN_SHEET_POSITION = 1;
 
 /**
  * A full-screen map under a top bar and a collapsible sheet. `renderMap` receives the area that
@@ -48,7 +50,8 @@ export default function MapSheetLayout({
     transform: [{ translateY: sheetPosition.get() }],
   }));
 
-  const maxSheetHeight = Math.max(sheetAreaHeight - minMapHeight, 2 * COLLAPSED_HEIGHT);
+  const minSheetPosition = Math.max(minMapHeight, MIN_SHEET_POSITION);
+  const maxSheetHeight = Math.max(sheetAreaHeight - minSheetPosition, 2 * COLLAPSED_HEIGHT);
   const expandedHeight = Math.min(contentHeight + SHEET_HANDLE_HEIGHT, maxSheetHeight);
   const top = insets.top + TOP_BAR_HEIGHT;
   const bottom = (isCollapsed ? COLLAPSED_HEIGHT : expandedHeight) + footerHeight;

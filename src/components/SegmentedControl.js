@@ -60,6 +60,8 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       paddingHorizontal: 6,
       borderRadius: radii.pill,
+      // Android drops the radius of a background that is added later (react-native#52415).
+      backgroundColor: colors.surfaceMuted,
     },
     selectedThumb: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
   });

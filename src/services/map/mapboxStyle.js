@@ -7,7 +7,7 @@ const FEATURE_SELECTORS = {
   park: selectClasses('landuse', ['park', 'grass', 'wood', 'scrub', 'pitch', 'cemetery']),
   water: { 'source-layer': 'water' },
   canal: selectClasses('waterway', ['river', 'canal']),
-  building: { 'source-layer': 'building' },
+  building: { 'source-layer': 'building', filter: ['!=', ['get', 'underground'], 'true'] },
   driveway: selectClasses('road', ['service', 'track']),
   minor: selectClasses('road', [
     'street',

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { CREW, createLocation } from '../testing/crewFixtures';
+import { createLocation, CREW } from '../testing/orderFixtures';
 import { getEtaMinutes, getLatestLocation, isLocationStale, partitionMovers } from './crewTracking';
 
 const EARLIER = createLocation({ recordedAt: '2027-01-09T14:00:00+03:00' });

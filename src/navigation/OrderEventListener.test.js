@@ -5,9 +5,9 @@ import { AccessibilityInfo } from 'react-native';
 import { i18n } from '../i18n';
 import { useLiveOrder } from '../stores/liveOrderStore';
 import { endSession } from '../stores/sessionStore';
-import { createCompletedOrder, createCrewOrder } from '../testing/crewFixtures';
 import FakeWebSocket from '../testing/FakeWebSocket';
 import { createOrder } from '../testing/fixtures';
+import { createCompletedOrder, createCrewOrder } from '../testing/orderFixtures';
 import { advanceTime, renderApp } from '../testing/renderApp';
 import { renderActiveOrder, renderAppWithOrder } from '../testing/renderLiveOrder';
 
@@ -51,7 +51,9 @@ describe('sockets', () => {
   it('closes the socket when its order ends', async () => {
     const { server } = await renderAppWithOrder(createCrewOrder('in_progress'));
 
-    await server.publishOrder(createCompletedOrder());
+    await server.publishOrder(
+      createCompletedOrder({ id: 'order-1', orderNumber: 1048, version: 7 }),
+    );
 
     expect(getOpenSocketUrls()).toEqual([]);
   });
@@ -120,7 +122,7 @@ describe('a status change', () => {
   it('is reported when the order ended while the app was in the background', async () => {
     const { server } = await renderAppWithOrder(createCrewOrder('in_progress'));
     await act(() => focusManager.setFocused(false));
-    server.order = createCompletedOrder();
+    server.order = createCompletedOrder({ id: 'order-1', orderNumber: 1048, version: 7 });
     await advanceTime(20_000);
 
     await act(() => focusManager.setFocused(true));
@@ -152,7 +154,10 @@ describe('push', () => {
   it('does not ask for permission without an active order', async () => {
     const pushService = createPushService();
 
-    await renderAppWithOrder(createCompletedOrder(), { services: { pushService } });
+    await renderAppWithOrder(
+      createCompletedOrder({ id: 'order-1', orderNumber: 1048, version: 7 }),
+      { services: { pushService } },
+    );
 
     expect(pushService.register).not.toHaveBeenCalled();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, NETWORK_FAILURE } from '../testing/fakeApi';
 import { TARIFFS } from '../testing/fixtures';
-import { pressControl, renderTab } from '../testing/renderTab';
+import { pressControl, renderTab } from '../testing/renderApp';
 
 const REFERRALS = { referralCode: 'K7M4RX', invitedCount: 0, availableCreditCount: 0, credits: [] };
 

@@ -1,4 +1,4 @@
-/** Replaces the global WebSocket in screen tests; the test plays the server. */
+/** Replaces the global WebSocket in screen tests; the test emits the server's events. */
 export default class FakeWebSocket {
   /** @type {FakeWebSocket[]} */
   static instances = [];

@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 
+import { isOrderActive } from '../domain/orderStatus';
 import { CONFIG, CUSTOMER, KAZAN, SERVER_TIME, TARIFFS, VLADIVOSTOK } from './fixtures';
 
 /**
@@ -67,4 +68,18 @@ export function createFakeApi(routes) {
   }
 
   return api;
+}
+
+/**
+ * @param {import('../api/schema').Order[]} orders
+ * @returns {Routes} Routes that serve `orders`, as one page and one by one.
+ */
+export function createOrderRoutes(orders) {
+  return {
+    'GET /orders': ({ params }) => ({
+      orders: params.isActive ? orders.filter(isOrderActive) : orders,
+      nextCursor: null,
+    }),
+    ...Object.fromEntries(orders.map((order) => [`GET /orders/${order.id}`, order])),
+  };
 }

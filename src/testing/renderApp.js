@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, render, userEvent } from '@testing-library/react-native';
+import { act, cleanup, render, screen, userEvent } from '@testing-library/react-native';
 
 import App from '../../App';
 import { apiClient } from '../api/client';
@@ -18,6 +18,7 @@ const RENDER_PASS_COUNT = 4;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(SERVER_TIME) });
+  jest.spyOn(console, 'error');
   globalThis.WebSocket = FakeWebSocket;
   FakeWebSocket.instances = [];
   onlineManager.setOnline(true);
@@ -30,6 +31,7 @@ afterEach(async () => {
   await cleanup();
   queryClient.clear();
   jest.clearAllTimers();
+  expect(console.error).not.toHaveBeenCalled();
 });
 
 /**
@@ -40,7 +42,9 @@ afterEach(async () => {
  *   customer?: import('../api/schema').Customer | null,
  *   draft?: Partial<import('../stores/draftStore').Draft>,
  *   services?: Partial<import('../hooks/useServices').Services>,
- * }} [options] `token`, `customer` and `draft` are what the phone has stored.
+ *   storage?: Record<string, string>,
+ * }} [options] `token`, `customer` and `draft` are what the phone has stored; the raw AsyncStorage
+ *   values in `storage` override them.
  * @returns {Promise<{
  *   api: ReturnType<typeof createFakeApi>,
  *   services: import('../hooks/useServices').Services,
@@ -54,6 +58,7 @@ export async function renderApp(options = {}) {
   apiClient.defaults.adapter = api.adapter;
   useSessionStore.setState({ ...useSessionStore.getInitialState(), customer });
   updateDraft(draft);
+  if (options.storage) await AsyncStorage.multiSet(Object.entries(options.storage));
 
   await render(<App services={services} />);
   await advanceTime(0);
@@ -70,4 +75,29 @@ export async function advanceTime(durationMs) {
   for (let passIndex = 0; passIndex < RENDER_PASS_COUNT; passIndex += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1));
   }
+}
+
+/**
+ * Launches the app and opens a tab.
+ * @param {string} tabName
+ * @param {Parameters<typeof renderApp>[0]} [options]
+ * @returns {ReturnType<typeof renderApp>}
+ */
+export async function renderTab(tabName, options) {
+  const app = await renderApp(options);
+  await pressControl(app.user, new RegExp(tabName), 'tab');
+  return app;
+}
+
+/**
+ * Presses a control and renders the responses to the requests that it starts.
+ * @param {object} user The `user` of `renderApp`.
+ * @param {string | RegExp} name
+ * @param {string} [role]
+ * @returns {Promise<void>}
+ */
+export async function pressControl(user, name, role = 'button') {
+  // A dialog is rendered after the row that opens it, and may repeat the row's name.
+  await user.press(screen.getAllByRole(role, { name }).at(-1));
+  await advanceTime(0);
 }

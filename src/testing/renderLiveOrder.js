@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import * as Linking from 'expo-linking';
 
 import { isOrderActive } from '../domain/orderStatus';
-import { createLocation } from './crewFixtures';
 import FakeWebSocket from './FakeWebSocket';
+import { createLocation } from './orderFixtures';
 import { advanceTime, renderApp } from './renderApp';
 
 /** @import { Order } from '../api/schema' */
@@ -76,6 +76,6 @@ export async function renderAppWithOrder(order, options) {
  * @returns {ReturnType<typeof renderAppWithOrder>}
  */
 export function renderActiveOrder(order, routes) {
-  Linking.getInitialURL.mockResolvedValueOnce(`kuzovok://orders/${order.id}`);
+  jest.spyOn(Linking, 'getLinkingURL').mockReturnValueOnce(`kuzovok://orders/${order.id}`);
   return renderAppWithOrder(order, { routes });
 }

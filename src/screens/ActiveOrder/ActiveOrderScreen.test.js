@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { createCompletedOrder, createCrewOrder } from '../../testing/crewFixtures';
 import { createErrorResponse } from '../../testing/fakeApi';
 import { createCost, createOrder, PICKUP, SERVER_TIME } from '../../testing/fixtures';
+import { createCompletedOrder, createCrewOrder } from '../../testing/orderFixtures';
 import { advanceTime } from '../../testing/renderApp';
 import { renderActiveOrder } from '../../testing/renderLiveOrder';
 
@@ -126,10 +126,12 @@ describe('with a crew', () => {
     },
   );
 
-  it('gives way to the order details on completion', async () => {
+  it('is replaced by the order details on completion', async () => {
     const { server } = await renderActiveOrder(createCrewOrder('in_progress'));
 
-    await server.publishOrder(createCompletedOrder());
+    await server.publishOrder(
+      createCompletedOrder({ id: 'order-1', orderNumber: 1048, version: 7 }),
+    );
 
     expect(screen.getByRole('heading', { name: 'Order No. 1048' })).toBeVisible();
   });
@@ -137,7 +139,9 @@ describe('with a crew', () => {
   it('leaves the stack when the order is completed under its open details', async () => {
     const { server, user } = await renderActiveOrder(createCrewOrder('in_progress'));
     await user.press(screen.getByRole('button', { name: 'Details' }));
-    await server.publishOrder(createCompletedOrder());
+    await server.publishOrder(
+      createCompletedOrder({ id: 'order-1', orderNumber: 1048, version: 7 }),
+    );
 
     await user.press(screen.getByRole('button', { name: 'Back' }));
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCrewOrder } from '../../testing/crewFixtures';
 import { createErrorResponse, NETWORK_FAILURE } from '../../testing/fakeApi';
 import { createOrder } from '../../testing/fixtures';
-import { advanceTime } from '../../testing/renderApp';
+import { createCrewOrder } from '../../testing/orderFixtures';
+import { advanceTime, pressControl } from '../../testing/renderApp';
 import { renderActiveOrder } from '../../testing/renderLiveOrder';
 
 const CANCEL_ROUTE = 'POST /orders/order-1/cancel';
@@ -16,20 +16,15 @@ const CANCELLED_ORDER = createOrder({
 
 async function openCancelSheet(order, cancelResponse = CANCELLED_ORDER) {
   const app = await renderActiveOrder(order, { [CANCEL_ROUTE]: cancelResponse });
-  await pressButton(app.user, 'Cancel');
+  await pressControl(app.user, 'Cancel');
   return app;
-}
-
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 it('sends the chosen reason', async () => {
   const { api, user } = await openCancelSheet(createOrder());
 
   await user.press(screen.getByRole('radio', { name: 'Plans changed' }));
-  await pressButton(user, 'Cancel order');
+  await pressControl(user, 'Cancel order');
 
   expect(api.getRequests(CANCEL_ROUTE)).toMatchObject([
     { body: { reason: 'Plans changed', expectedFeeRub: 0 } },
@@ -39,7 +34,7 @@ it('sends the chosen reason', async () => {
 it('sends nothing when the customer keeps the order', async () => {
   const { api, user } = await openCancelSheet(createOrder());
 
-  await pressButton(user, 'Keep order');
+  await pressControl(user, 'Keep order');
 
   expect(screen.queryByText('Cancel the order?')).toBeNull();
   expect(api.getRequests(CANCEL_ROUTE)).toEqual([]);
@@ -58,7 +53,7 @@ it('warns of the fee once a crew is assigned', async () => {
 it('accepts exactly the fee on the button', async () => {
   const { api, user } = await openCancelSheet(createCrewOrder('assigned'));
 
-  await pressButton(user, 'Cancel for 450 ₽');
+  await pressControl(user, 'Cancel for 450 ₽');
 
   expect(api.getRequests(CANCEL_ROUTE)).toMatchObject([{ body: { expectedFeeRub: 450 } }]);
 });
@@ -76,7 +71,7 @@ it('asks again when the server refuses a free cancellation', async () => {
   const { api, server, user } = await openCancelSheet(createOrder(), refusal);
   server.order = createCrewOrder('assigned');
 
-  await pressButton(user, 'Cancel order');
+  await pressControl(user, 'Cancel order');
 
   expect(screen.getByRole('button', { name: 'Cancel for 450 ₽' })).toBeEnabled();
   expect(api.getRequests(CANCEL_ROUTE)).toMatchObject([{ body: { expectedFeeRub: 0 } }]);
@@ -104,7 +99,7 @@ it('shows a failure and keeps the chosen reason', async () => {
   const { user } = await openCancelSheet(createOrder(), createErrorResponse(500, 'internal_error'));
   await user.press(screen.getByRole('radio', { name: 'Plans changed' }));
 
-  await pressButton(user, 'Cancel order');
+  await pressControl(user, 'Cancel order');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Something went wrong. Try again');
   expect(screen.getByRole('radio', { name: 'Plans changed' })).toBeChecked();
@@ -113,7 +108,7 @@ it('shows a failure and keeps the chosen reason', async () => {
 it('does not queue a cancellation that could not be sent', async () => {
   const { api, user } = await openCancelSheet(createOrder(), NETWORK_FAILURE);
 
-  await pressButton(user, 'Cancel order');
+  await pressControl(user, 'Cancel order');
   await advanceTime(10_000);
 
   expect(api.getRequests(CANCEL_ROUTE)).toHaveLength(1);

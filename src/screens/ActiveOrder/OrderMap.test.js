@@ -1,8 +1,8 @@
 import polyline from '@mapbox/polyline';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { CREW, createCrewOrder, createLocation } from '../../testing/crewFixtures';
 import { createOrder, SERVER_TIME } from '../../testing/fixtures';
+import { createCrewOrder, createLocation, CREW } from '../../testing/orderFixtures';
 import { advanceTime } from '../../testing/renderApp';
 import { renderActiveOrder } from '../../testing/renderLiveOrder';
 import ArrivalPanel from './ArrivalPanel';

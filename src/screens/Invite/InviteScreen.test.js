@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-
-import { pressControl, renderTab } from '../../testing/renderTab';
+import { pressControl, renderTab } from '../../testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCompletedOrder } from '../../testing/endedOrderFixtures';
+import { createOrderRoutes } from '../../testing/fakeApi';
 import { createOrder, PICKUP } from '../../testing/fixtures';
-import { createOrderRoutes, pressControl, renderTab } from '../../testing/renderTab';
+import { createCompletedOrder } from '../../testing/orderFixtures';
+import { pressControl, renderTab } from '../../testing/renderApp';
 
 async function renderOrderDetails(order = createCompletedOrder()) {
   const app = await renderTab('Orders', { routes: createOrderRoutes([order]) });

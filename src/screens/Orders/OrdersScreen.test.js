@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { useDraftStore } from '../../stores/draftStore';
-import { createCompletedOrder } from '../../testing/endedOrderFixtures';
-import { createErrorResponse } from '../../testing/fakeApi';
+import { createErrorResponse, createOrderRoutes } from '../../testing/fakeApi';
 import { createOrder } from '../../testing/fixtures';
-import { advanceTime } from '../../testing/renderApp';
-import { createOrderRoutes, pressControl, renderTab } from '../../testing/renderTab';
+import { createCompletedOrder } from '../../testing/orderFixtures';
+import { advanceTime, pressControl, renderTab } from '../../testing/renderApp';
 
 const SECOND_PAGE = {
   orders: [createCompletedOrder({ id: 'order-950', orderNumber: 950 })],

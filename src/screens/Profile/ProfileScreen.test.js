@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createErrorResponse, NETWORK_FAILURE } from '../../testing/fakeApi';
 import { createFakeServices } from '../../testing/fakeServices';
 import { CONFIG, CUSTOMER } from '../../testing/fixtures';
-import { pressControl, renderTab } from '../../testing/renderTab';
+import { pressControl, renderTab } from '../../testing/renderApp';
 
 const ROUTES = {
   'PATCH /customers/me': ({ body }) => ({ ...CUSTOMER, ...body }),

@@ -3,10 +3,12 @@ import { useLinkingURL } from 'expo-linking';
 
 import { createErrorResponse } from '../../testing/fakeApi';
 import { CUSTOMER } from '../../testing/fixtures';
-import { advanceTime, renderApp } from '../../testing/renderApp';
-import { pressControl } from '../../testing/renderTab';
+import { advanceTime, pressControl, renderApp } from '../../testing/renderApp';
 
-jest.mock('expo-linking', () => ({ useLinkingURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  useLinkingURL: jest.fn(),
+}));
 
 const KAZAN_POSITION = { lat: 55.79, lon: 49.12 };
 

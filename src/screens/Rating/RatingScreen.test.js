@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCompletedOrder } from '../../testing/endedOrderFixtures';
-import { createErrorResponse } from '../../testing/fakeApi';
-import { createOrderRoutes, pressControl, renderTab } from '../../testing/renderTab';
+import { createErrorResponse, createOrderRoutes } from '../../testing/fakeApi';
+import { createCompletedOrder } from '../../testing/orderFixtures';
+import { pressControl, renderTab } from '../../testing/renderApp';
 
 const RATING_ROUTE = 'PUT /orders/order-973/rating';
 

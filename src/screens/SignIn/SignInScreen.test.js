@@ -2,8 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createErrorResponse, NETWORK_FAILURE } from '../../testing/fakeApi';
-import { advanceTime, renderApp } from '../../testing/renderApp';
-import { pressControl } from '../../testing/renderTab';
+import { advanceTime, pressControl, renderApp } from '../../testing/renderApp';
 
 const ROUTES = {
   'POST /auth/code': { resendAfterSeconds: 60 },

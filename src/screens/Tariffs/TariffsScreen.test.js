@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../../testing/fakeApi';
 import { TARIFFS } from '../../testing/fixtures';
-import { pressControl, renderTab } from '../../testing/renderTab';
+import { pressControl, renderTab } from '../../testing/renderApp';
 
 const renderTariffs = (tariffs) =>
   renderTab('Tariffs', { routes: { 'GET /tariffs': { tariffs } } });

@@ -5,7 +5,7 @@ import { setServerTime } from './serverClock';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-/** A failed request. `status` is 0 and `code` is `network_error` when no response arrived. */
+/** A failed request. `status` is 0 and `code` is `network_error` if the server did not respond. */
 export class ApiError extends Error {
   /** @param {{ status: number, code: string, message: string, details?: object }} fields */
   constructor({ status, code, message, details }) {
@@ -36,29 +36,32 @@ export function configureApiClient({ apiUrl, getToken, onUnauthorized }) {
     return request;
   });
 
-  apiClient.interceptors.response.use(recordResponse, (error) => {
+  apiClient.interceptors.response.use(handleResponse, (error) => {
     if (isCancel(error)) throw error;
-    if (!error.response) {
-      onlineManager.setOnline(false);
-      throw new ApiError({ status: 0, code: 'network_error', message: error.message });
-    }
-    const { status, data, config } = recordResponse(error.response);
-    // A late 401 for an earlier token must not end the current session.
-    const hasCurrentToken = getToken() && config.headers.Authorization === getAuthorization();
-    if (status === 401 && hasCurrentToken) onUnauthorized();
-    throw new ApiError({
-      status,
-      code: data?.code ?? 'unknown',
-      message: data?.message ?? error.message,
-      details: data?.details,
-    });
+    return handleResponse(error.response);
   });
-}
 
-function recordResponse(response) {
-  const serverTime = response.headers['x-server-time'];
-  if (serverTime) setServerTime(serverTime);
-  // Without the header the response came from a proxy, and the server itself is unreachable.
-  onlineManager.setOnline(Boolean(serverTime));
-  return response;
+  function handleResponse(response) {
+    // A response without the header came from a proxy, so its status and body are not the server's.
+    const serverTime = response?.headers['x-server-time'];
+    onlineManager.setOnline(Boolean(serverTime));
+    if (!serverTime) {
+      throw new ApiError({
+        status: 0,
+        code: 'network_error',
+        message: 'The server did not respond',
+      });
+    }
+    setServerTime(serverTime);
+
+    const { status, data, config } = response;
+    const authorization = config.headers.Authorization;
+    // A late response for an earlier session must neither be stored nor end the current session.
+    if (authorization && authorization !== getAuthorization()) {
+      throw new ApiError({ status: 401, code: 'unauthorized', message: 'The session has ended' });
+    }
+    if (authorization && status === 401) onUnauthorized();
+    if (status >= 400) throw new ApiError({ ...data, status });
+    return response;
+  }
 }

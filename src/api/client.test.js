@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
 
 import { createErrorResponse, createFakeApi, NETWORK_FAILURE } from '../testing/fakeApi';
 import { apiClient, configureApiClient } from './client';
@@ -24,7 +25,7 @@ it('sends the session token as a bearer header', async () => {
   expect(api.getRequests('GET /orders')[0].headers.Authorization).toBe('Bearer first-token');
 });
 
-it('gives a request 15 seconds', async () => {
+it('times a request out after 15 s', async () => {
   configureClient({});
 
   const response = await apiClient.get('/orders');
@@ -57,4 +58,42 @@ it('ignores a 401 for a token that has since been replaced', async () => {
   await expect(apiClient.get('/orders')).rejects.toMatchObject({ status: 401 });
 
   expect(session.onUnauthorized).not.toHaveBeenCalled();
+});
+
+it('discards a response that arrives after its session has ended', async () => {
+  const { session } = configureClient(() => {
+    session.token = null;
+    return { orders: [] };
+  });
+
+  await expect(apiClient.get('/orders')).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+describe('a response from a proxy, without X-Server-Time,', () => {
+  function configureProxy(status) {
+    const { session } = configureClient({});
+    apiClient.defaults.adapter = async (config) => {
+      const response = { status, data: '<html></html>', headers: {}, config };
+      if (status === 200) return response;
+      throw new AxiosError(`Status ${status}`, 'ERR_BAD_RESPONSE', config, {}, response);
+    };
+    return session;
+  }
+
+  it.each([200, 408, 502])('is a network error with status %i', async (status) => {
+    configureProxy(status);
+
+    await expect(apiClient.get('/orders')).rejects.toMatchObject({
+      status: 0,
+      code: 'network_error',
+    });
+  });
+
+  it('does not end the session with status 401', async () => {
+    const session = configureProxy(401);
+
+    await expect(apiClient.get('/orders')).rejects.toThrow();
+
+    expect(session.onUnauthorized).not.toHaveBeenCalled();
+  });
 });

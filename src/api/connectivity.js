@@ -6,6 +6,8 @@ import { apiClient } from './client';
 
 const PROBE_INTERVAL_MS = 3_000;
 
+let probeController = new AbortController();
+
 /**
  * Keeps `onlineManager` and `focusManager` current. The app is online while its own server
  * answers: the API client reports every outcome, and `/health` is probed while offline.
@@ -22,9 +24,11 @@ export function startConnectivityMonitor() {
     focusManager.setFocused(appState === 'active');
   });
   const probeIntervalId = setInterval(probeServerIfOffline, PROBE_INTERVAL_MS);
+  const unsubscribeFromOnlineManager = onlineManager.subscribe(abortProbes);
 
   return () => {
     unsubscribeFromNetInfo();
+    unsubscribeFromOnlineManager();
     appStateSubscription.remove();
     clearInterval(probeIntervalId);
   };
@@ -33,5 +37,11 @@ export function startConnectivityMonitor() {
 function probeServerIfOffline() {
   if (onlineManager.isOnline() || !focusManager.isFocused()) return;
   // The API client has already recorded the outcome of a failed probe.
-  apiClient.get('/health').catch(() => {});
+  apiClient.get('/health', { signal: probeController.signal }).catch(() => {});
+}
+
+// A probe sent during an outage can time out after it, which would put the app offline again.
+function abortProbes() {
+  probeController.abort();
+  probeController = new AbortController();
 }

@@ -1,6 +1,6 @@
 import { apiClient } from './client';
 
-// Signing out waits for the revocation, so it gets less time than other requests.
+// Signing out waits for the revocation, so its timeout is shorter than the default.
 const REVOCATION_TIMEOUT_MS = 5_000;
 
 /**

@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { formatPointsParameter } from './drivingRoute';
 
 /** @import { UseQueryOptions } from '@tanstack/react-query' */
 /** @import { Estimate, EstimateList } from './schema' */
@@ -11,7 +12,7 @@ export const ESTIMATES_QUERY_KEY = ['estimates'];
  * @returns {UseQueryOptions<EstimateList>} Prices for every class and mover count.
  */
 export function createEstimatesQuery(cityId, stops) {
-  const params = { cityId, points: stops.map(({ lat, lon }) => `${lat},${lon}`).join(';') };
+  const params = { cityId, points: formatPointsParameter(stops) };
   return {
     queryKey: [...ESTIMATES_QUERY_KEY, params],
     queryFn: async ({ signal }) => (await apiClient.get('/estimates', { params, signal })).data,

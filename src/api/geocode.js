@@ -22,9 +22,9 @@ export function createAddressSearchQuery(cityId, searchText) {
 /**
  * @param {string} cityId
  * @param {{ lat: number, lon: number }} point
- * @returns {Promise<GeocodedAddress>}
+ * @returns {Promise<GeocodedAddress>} The nearest address, with the coordinates of `point`.
  */
 export async function fetchNearestAddress(cityId, { lat, lon }) {
   const response = await apiClient.get('/geocode/reverse', { params: { cityId, lat, lon } });
-  return response.data;
+  return { ...response.data, lat, lon };
 }

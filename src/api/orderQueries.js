@@ -10,6 +10,7 @@ import { PERSISTED_QUERY, queryClient } from './queryClient';
 /** @import { Order } from './schema' */
 
 const PAGE_SIZE = 20;
+const ERROR_REFETCH_INTERVAL_MS = 5_000;
 
 const statusListeners = new Set();
 
@@ -21,7 +22,9 @@ export const orderHistoryQuery = infiniteQueryOptions({
   queryKey: ['orderHistory'],
   queryFn: async ({ pageParam }) => {
     const page = await fetchOrderPage({ cursor: pageParam, limit: PAGE_SIZE });
-    return { ...page, orders: page.orders.map(reconcileListedOrder) };
+    const orders = page.orders.map(reconcileListedOrder);
+    if (orders.some(isMissingFromActiveOrders)) invalidateQueries([activeOrdersQuery.queryKey]);
+    return { ...page, orders };
   },
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
@@ -37,6 +40,8 @@ export const activeOrdersQuery = queryOptions({
     await refetchEndedOrders(orders);
     return orders.map(reconcileListedOrder).filter(isOrderActive);
   },
+  // No screen has a Retry button for this query, and the order sockets depend on it.
+  refetchInterval: (query) => (query.state.error ? ERROR_REFETCH_INTERVAL_MS : false),
 });
 
 /**
@@ -69,6 +74,15 @@ export async function refetchOrder(orderId) {
  */
 export function invalidateOrder(orderId) {
   invalidateQueries([getOrderQueryKey(orderId)]);
+}
+
+/**
+ * Refetches what a failed order request may have changed: the price or, if only the response was
+ * lost, the order lists.
+ * @returns {void}
+ */
+export function invalidateOrderPlacement() {
+  invalidateQueries([ESTIMATES_QUERY_KEY, activeOrdersQuery.queryKey, orderHistoryQuery.queryKey]);
 }
 
 /**
@@ -125,13 +139,18 @@ function getCachedActiveOrders() {
   return queryClient.getQueryData(activeOrdersQuery.queryKey) ?? [];
 }
 
+// True for an order that was placed on another phone.
+function isMissingFromActiveOrders(order) {
+  return isOrderActive(order) && !getCachedActiveOrders().some(({ id }) => id === order.id);
+}
+
 // A list can be newer or older than the other queries; the higher version wins in all of them.
 function reconcileListedOrder(order) {
   const cachedOrder = findCachedOrder(order.id);
   return cachedOrder && cachedOrder.version !== order.version ? cacheOrder(order) : order;
 }
 
-// An order that ended while the app was closed is simply absent from the active list.
+// An order that ended while the app was closed is absent from the active list.
 function refetchEndedOrders(activeOrders) {
   const activeIds = activeOrders.map(({ id }) => id);
   const endedOrders = getCachedActiveOrders().filter(({ id }) => !activeIds.includes(id));

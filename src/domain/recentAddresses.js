@@ -1,3 +1,5 @@
+import { getStops } from './stops';
+
 /** @import { Order, OrderAddress } from '../api/schema' */
 
 /**
@@ -7,7 +9,7 @@
 export function getRecentAddresses(orders) {
   const addressByText = new Map();
   for (const order of orders) {
-    for (const address of [order.pickup, ...order.dropoffs].reverse()) {
+    for (const address of getStops(order).reverse()) {
       if (!addressByText.has(address.text)) addressByText.set(address.text, address);
     }
   }

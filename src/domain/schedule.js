@@ -1,6 +1,6 @@
-import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import { formatInTimeZone } from 'date-fns-tz';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
 /** @import { Config } from '../api/schema' */
 
@@ -15,7 +15,8 @@ const SUGGESTION_STEP_MS = 30 * 60_000;
 export function getScheduleWindow(now, config) {
   return {
     earliestTime: addMinutes(now, config.minScheduleLeadMinutes),
-    latestTime: addDays(now, config.maxScheduleLeadDays),
+    // Calendar days would follow the daylight saving time of the phone's timezone.
+    latestTime: addHours(now, config.maxScheduleLeadDays * 24),
   };
 }
 
@@ -29,4 +30,14 @@ export function suggestLocalTime(earliestTime, timezone) {
   const minimumMs = addMinutes(earliestTime, SUGGESTION_MARGIN_MINUTES).getTime();
   const suggestedMs = Math.ceil(minimumMs / SUGGESTION_STEP_MS) * SUGGESTION_STEP_MS;
   return formatInTimeZone(suggestedMs, timezone, "yyyy-MM-dd'T'HH:mm");
+}
+
+/**
+ * @param {{ mode: 'now' | 'scheduled', scheduledLocalTime: string | null }} draft
+ * @param {string} timezone
+ * @returns {Date | null} Null for an immediate order, and until a time is chosen.
+ */
+export function getScheduledTime({ mode, scheduledLocalTime }, timezone) {
+  if (mode !== 'scheduled' || scheduledLocalTime === null) return null;
+  return fromZonedTime(scheduledLocalTime, timezone);
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fromZonedTime } from 'date-fns-tz';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import * as z from 'zod/mini';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getServerTime } from '../api/serverClock';
-import { getScheduleWindow } from '../domain/schedule';
+import { getScheduledTime, getScheduleWindow } from '../domain/schedule';
 import { useDraftStore } from '../stores/draftStore';
 import { useConfig, useCurrentCity } from './useReferenceData';
 
@@ -18,7 +17,7 @@ import { useConfig, useCurrentCity } from './useReferenceData';
  * Validates the draft's comment and time after every change, and again on submit. The server
  * validates the addresses when it prices them.
  * @returns {{
- *   draft: Omit<Draft, 'idempotencyKey'>,
+ *   draft: Omit<Draft, 'idempotencyKey' | 'submittedAt'>,
  *   errors: FieldErrors<{ comment: string, scheduledAt: Date | null }>,
  *   handleSubmit: UseFormHandleSubmit<{ comment: string, scheduledAt: Date | null }>,
  * }}
@@ -27,13 +26,11 @@ export function useOrderForm() {
   const { t } = useTranslation();
   const config = useConfig();
   const city = useCurrentCity();
-  const draft = useDraftStore(useShallow(({ idempotencyKey, ...fields }) => fields));
-
-  const hasScheduledTime = draft.mode === 'scheduled' && draft.scheduledLocalTime !== null;
+  const draft = useDraftStore(useShallow(({ idempotencyKey, submittedAt, ...fields }) => fields));
   const { trigger, handleSubmit, formState } = useForm({
     values: {
       comment: draft.comment,
-      scheduledAt: hasScheduledTime ? fromZonedTime(draft.scheduledLocalTime, city.timezone) : null,
+      scheduledAt: getScheduledTime(draft, city.timezone),
     },
     resolver: zodResolver(createOrderFormSchema(config, t)),
     resetOptions: { keepErrors: true },

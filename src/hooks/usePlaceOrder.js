@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { ESTIMATES_QUERY_KEY } from '../api/estimates';
-import { activeOrdersQuery, cacheOrder, orderHistoryQuery } from '../api/orderQueries';
-import { createOrder } from '../api/orders';
-import { queryClient } from '../api/queryClient';
+import { cacheOrder, invalidateOrderPlacement } from '../api/orderQueries';
+import { createOrder, fetchOrder } from '../api/orders';
 import { playErrorHaptic, playSuccessHaptic } from '../components/haptics';
+import { matchesOrderRequest } from '../domain/orderMatch';
 import { isOrderActive } from '../domain/orderStatus';
-import { reserveIdempotencyKey, updateDraft } from '../stores/draftStore';
+import { releaseIdempotencyKey, reserveIdempotencyKey } from '../stores/draftStore';
 
 /** @import { UseMutationResult } from '@tanstack/react-query' */
 /** @import { ApiError } from '../api/client' */
@@ -21,7 +20,7 @@ export function usePlaceOrder() {
   return useMutation({
     mutationFn: async (orderRequest) => {
       const order = await sendOrderRequest(orderRequest);
-      // An ended order is the replay of a much earlier request, not the order asked for now.
+      // An ended order belongs to an earlier request whose key was still stored.
       return isOrderActive(order) ? order : sendOrderRequest(orderRequest);
     },
     onSuccess: (order) => {
@@ -30,10 +29,7 @@ export function usePlaceOrder() {
     },
     onError: () => {
       playErrorHaptic();
-      // The price may have changed or, if only the response was lost, the order may exist.
-      queryClient.invalidateQueries({ queryKey: ESTIMATES_QUERY_KEY });
-      queryClient.invalidateQueries({ queryKey: activeOrdersQuery.queryKey });
-      queryClient.invalidateQueries({ queryKey: orderHistoryQuery.queryKey });
+      invalidateOrderPlacement();
     },
   });
 }
@@ -41,12 +37,24 @@ export function usePlaceOrder() {
 async function sendOrderRequest(orderRequest) {
   const idempotencyKey = await reserveIdempotencyKey();
   try {
-    const order = await createOrder(orderRequest, idempotencyKey);
-    updateDraft({ idempotencyKey: null });
+    const order = await createOrFetchOrder(orderRequest, idempotencyKey);
+    releaseIdempotencyKey(idempotencyKey);
     return order;
   } catch (error) {
     const isRefused = error.status >= 400 && error.status < 500;
-    if (isRefused) updateDraft({ idempotencyKey: null });
+    if (isRefused) releaseIdempotencyKey(idempotencyKey);
     throw error;
+  }
+}
+
+// A used key is an error only if its order is still active and differs from `orderRequest`.
+async function createOrFetchOrder(orderRequest, idempotencyKey) {
+  try {
+    return await createOrder(orderRequest, idempotencyKey);
+  } catch (error) {
+    if (error.code !== 'idempotency_key_reused') throw error;
+    const order = await fetchOrder(error.details.orderId);
+    if (isOrderActive(order) && !matchesOrderRequest(order, orderRequest)) throw error;
+    return order;
   }
 }

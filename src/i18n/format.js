@@ -11,6 +11,14 @@ export function formatRub(amountRub) {
 }
 
 /**
+ * @param {number} amountRub
+ * @returns {string} For example `≈ 3 600 ₽`.
+ */
+export function formatApproximateRub(amountRub) {
+  return `≈\u00a0${formatRub(amountRub)}`;
+}
+
+/**
  * @param {number} hourCount
  * @returns {string} For example `2,5 ч`.
  */

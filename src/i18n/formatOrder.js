@@ -1,8 +1,9 @@
 import { getOrderAmount } from '../domain/orderAmount';
 import { isOrderActive } from '../domain/orderStatus';
 import { getOrderTime } from '../domain/orderTimes';
+import { getStops } from '../domain/stops';
 import { i18n } from '.';
-import { formatRub, formatVehicleAndMovers } from './format';
+import { formatApproximateRub, formatRub, formatVehicleAndMovers } from './format';
 import { formatInCity } from './formatDate';
 
 /** @import { City, Order } from '../api/schema' */
@@ -12,8 +13,8 @@ import { formatInCity } from './formatDate';
  * @returns {string} For example `4 500 ₽` or, while the amount can change, `≈ 3 600 ₽`.
  */
 export function formatOrderAmount(order) {
-  const amountText = formatRub(getOrderAmount(order).totalRub);
-  return isOrderActive(order) ? `≈\u00a0${amountText}` : amountText;
+  const { totalRub } = getOrderAmount(order);
+  return isOrderActive(order) ? formatApproximateRub(totalRub) : formatRub(totalRub);
 }
 
 /**
@@ -27,7 +28,9 @@ export function formatOrderSummary(order, city) {
   return [
     `${i18n.t('appName')} · ${orderTitle} · ${i18n.t(`orderStatus.${order.status}`)}`,
     formatInCity(getOrderTime(order), city, 'd MMMM yyyy, HH:mm'),
-    [order.pickup, ...order.dropoffs].map((stop) => stop.text).join(' → '),
+    getStops(order)
+      .map((stop) => stop.text)
+      .join(' → '),
     formatVehicleAndMovers(order),
     `${amountLabel}: ${formatOrderAmount(order)}`,
   ].join('\n');

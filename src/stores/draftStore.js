@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { getServerTime } from '../api/serverClock';
+import { getStops } from '../domain/stops';
 import { createPersistedStore } from './persistedStore';
 
 /** @import { AddressDetails, Order } from '../api/schema' */
@@ -25,6 +27,7 @@ import { createPersistedStore } from './persistedStore';
  * @property {string} comment
  * @property {Record<string, number>} cargoCounts Item counts by catalogue id.
  * @property {string | null} idempotencyKey Set while the outcome of an order request is unknown.
+ * @property {string | null} submittedAt The server's time when `idempotencyKey` was first sent.
  */
 
 const EMPTY_FIELDS = {
@@ -38,8 +41,10 @@ const EMPTY_FIELDS = {
   cargoCounts: {},
 };
 
+const EMPTY_SUBMISSION = { idempotencyKey: null, submittedAt: null };
+
 /** @type {Draft} */
-const EMPTY_DRAFT = { ...EMPTY_FIELDS, idempotencyKey: null };
+const EMPTY_DRAFT = { ...EMPTY_FIELDS, ...EMPTY_SUBMISSION };
 
 export const useDraftStore = createPersistedStore(EMPTY_DRAFT, {
   name: 'kuzovok.draft',
@@ -60,7 +65,7 @@ export function updateDraft(changes) {
  * @returns {Stop | null}
  */
 export function getStop(draft, stopIndex) {
-  return [draft.pickup, ...draft.dropoffs][stopIndex] ?? null;
+  return getStops(draft)[stopIndex] ?? null;
 }
 
 /**
@@ -132,9 +137,20 @@ export function deleteDraft() {
 
 /** @returns {Promise<string>} The draft's key, once it is written to the phone's storage. */
 export async function reserveIdempotencyKey() {
-  const idempotencyKey = useDraftStore.getState().idempotencyKey ?? randomUUID();
-  await useDraftStore.setState({ idempotencyKey });
+  const draft = useDraftStore.getState();
+  const idempotencyKey = draft.idempotencyKey ?? randomUUID();
+  const submittedAt = draft.submittedAt ?? getServerTime().toISOString();
+  await useDraftStore.setState({ idempotencyKey, submittedAt });
   return idempotencyKey;
+}
+
+/**
+ * Does nothing if the draft has another key, which then belongs to a request in flight.
+ * @param {string} idempotencyKey
+ * @returns {void}
+ */
+export function releaseIdempotencyKey(idempotencyKey) {
+  if (useDraftStore.getState().idempotencyKey === idempotencyKey) updateDraft(EMPTY_SUBMISSION);
 }
 
 function createStop({ text, lat, lon, inServiceArea = true, details }) {
@@ -143,7 +159,7 @@ function createStop({ text, lat, lon, inServiceArea = true, details }) {
 
 function updateStops(mutateStops) {
   const draft = useDraftStore.getState();
-  const stops = [draft.pickup, ...draft.dropoffs];
+  const stops = getStops(draft);
   mutateStops(stops);
   updateDraft({ pickup: stops[0], dropoffs: stops.slice(1).filter(Boolean) });
 }

@@ -28,7 +28,7 @@ export default function ActionButton({ icon, title, isLoading = false, ...props 
       <View style={styles.circle}>
         {isLoading ? <ActivityIndicator color={colors.text} aria-hidden /> : <Icon name={icon} />}
       </View>
-      <Text variant="footnote" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
+      <Text variant="footnote" numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {title}
       </Text>
     </Touchable>

@@ -8,7 +8,7 @@ import OrderTracker from './OrderTracker';
 import TrackerSkeleton from './TrackerSkeleton';
 
 /**
- * Follows an order until it is completed or cancelled, then gives way to its details.
+ * Follows an order until it is completed or cancelled, then is replaced by its details.
  * @param {{ navigation: object, route: { params: { orderId: string } } }} props
  */
 export default function ActiveOrderScreen({ navigation, route }) {

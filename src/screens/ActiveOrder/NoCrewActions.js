@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { createEstimatesQuery, findEstimate } from '../../api/estimates';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import { getStops } from '../../domain/stops';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaceOrder } from '../../hooks/usePlaceOrder';
 import { useRepeatOrder } from '../../hooks/useRepeatOrder';
-import { formatError, formatRub } from '../../i18n/format';
+import { formatApproximateRub, formatError } from '../../i18n/format';
 import SupportButton from './SupportButton';
 
 /**
@@ -21,7 +22,7 @@ export default function NoCrewActions({ order }) {
   const isOnline = useIsOnline();
   const repeatOrder = useRepeatOrder();
   const placement = usePlaceOrder();
-  const estimates = useQuery(createEstimatesQuery(order.cityId, [order.pickup, ...order.dropoffs]));
+  const estimates = useQuery(createEstimatesQuery(order.cityId, getStops(order)));
 
   const totalRub = findEstimate(estimates.data, order)?.cost.totalRub;
   const hasPrice = totalRub !== undefined;
@@ -50,7 +51,7 @@ export default function NoCrewActions({ order }) {
       )}
       <Button
         title={t('activeOrder.noCrew.retry')}
-        detail={hasPrice && `≈ ${formatRub(totalRub)}`}
+        detail={hasPrice && formatApproximateRub(totalRub)}
         isLoading={placement.isPending || estimates.isFetching}
         disabled={!isOnline || !hasPrice}
         onPress={retryOrder}

@@ -5,7 +5,7 @@ import IconCircle from '../../components/IconCircle';
 import Text from '../../components/Text';
 import { spacing } from '../../theme';
 
-/** The outcome of a search that found nobody. */
+/** An order whose search ended as `no_crew`. */
 export default function NoCrewPanel() {
   const { t } = useTranslation();
   return (

@@ -8,7 +8,7 @@ import InsetCard from './InsetCard';
 import VehiclePlate from './VehiclePlate';
 
 /**
- * The van to look out for.
+ * The plate, model and picture of the assigned van.
  * @param {{ order: import('../../api/schema').Order }} props
  */
 export default function VehicleCard({ order }) {

@@ -2,6 +2,7 @@ import { createStopPins } from '../../components/stopPins';
 import { getEtaMinutes, partitionMovers } from '../../domain/crewTracking';
 import { calculateDistanceMeters } from '../../domain/distance';
 import { isCrewApproaching } from '../../domain/orderProgress';
+import { getStops } from '../../domain/stops';
 import { i18n } from '../../i18n';
 import { formatDuration } from '../../i18n/format';
 import { decodePolyline } from '../../services/map/geometry';
@@ -20,7 +21,7 @@ const MARKER_OVERLAP_METERS = 80;
  * @returns {Pick<MapProps, 'camera' | 'pins' | 'routePolyline' | 'pulseCenter' | 'workers'>}
  */
 export function createMapContent(order, crew, approachPolyline) {
-  const pins = createStopPins([order.pickup, ...order.dropoffs]);
+  const pins = createStopPins(getStops(order));
   const [pickupPin] = pins;
   const workers = createWorkerMarkers(order, crew);
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import VehicleImage from '../../components/artwork/VehicleImage';
 import Button from '../../components/Button';
+import LiveText from '../../components/LiveText';
 import Notice from '../../components/Notice';
 import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
@@ -34,8 +35,8 @@ export default function RecommendationPanel({ cargoLines, tariffs, onAccept }) {
   if (!tariff) {
     return (
       <>
-        <View aria-live="polite">
-          <Text variant="heading">{t('cargo.nothingFitsTitle')}</Text>
+        <View>
+          <LiveText variant="heading">{t('cargo.nothingFitsTitle')}</LiveText>
           <Text variant="caption" color="textSecondary">
             {t('cargo.nothingFitsMessage')}
           </Text>
@@ -54,11 +55,11 @@ export default function RecommendationPanel({ cargoLines, tariffs, onAccept }) {
   return (
     <>
       <View style={styles.row}>
-        <View accessible aria-live="polite">
+        <View accessible>
           <Text variant="caption" color="textSecondary">
             {t('cargo.recommended')}
           </Text>
-          <Text variant="heading">{t(`vehicleClass.${tariff.vehicleClass}`)}</Text>
+          <LiveText variant="heading">{t(`vehicleClass.${tariff.vehicleClass}`)}</LiveText>
           <Text variant="callout" color="textSecondary">
             {t('cargo.withMovers', { movers: t('movers', { count: moverCount }) })}
           </Text>

@@ -9,7 +9,7 @@ import OrderStatusBadge from '../../components/OrderStatusBadge';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useCity } from '../../hooks/useReferenceData';
-import { formatDateTime } from '../../i18n/formatDate';
+import { formatDateTime, formatTimezoneLabel } from '../../i18n/formatDate';
 import { radii, spacing, useStyles } from '../../theme';
 import { formatShortRoute } from './formatShortRoute';
 
@@ -35,6 +35,7 @@ function ActiveOrderCard({ order }) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const city = useCity(order.cityId);
+  const timezoneLabel = order.scheduledAt && formatTimezoneLabel(city);
 
   return (
     <Touchable
@@ -47,6 +48,11 @@ function ActiveOrderCard({ order }) {
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {order.scheduledAt ? formatDateTime(order.scheduledAt, city) : formatShortRoute(order)}
         </Text>
+        {timezoneLabel && (
+          <Text variant="footnote" color="textSecondary">
+            {timezoneLabel}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>

@@ -32,6 +32,7 @@ export default function BreakdownSheet({ isVisible, quote, tariff, onClose }) {
         message={t('breakdown.includedHours', {
           hours: formatHours(cost.billableHours),
           amount: formatRub(extraHalfHourRub),
+          context: discountPercent > 0 ? 'discounted' : undefined,
         })}
       />
       <Notice icon="wallet-outline" message={t('breakdown.payment')} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import CenterPin from '../../components/CenterPin';
 import CityMap from '../../components/CityMap';
 import { createStopPins } from '../../components/stopPins';
+import { getStops } from '../../domain/stops';
 import { useConfig } from '../../hooks/useReferenceData';
 import { formatDuration } from '../../i18n/format';
 
@@ -48,8 +49,8 @@ export default function HomeMap({ draft, quote, camera, padding, onPinDrop }) {
   );
 }
 
-function createPins({ pickup, dropoffs }, route) {
-  const pins = createStopPins([pickup, ...dropoffs]);
+function createPins(draft, route) {
+  const pins = createStopPins(getStops(draft));
   if (route) pins.at(-1).label += ` · ${formatDuration(Math.ceil(route.durationSeconds / 60))}`;
   return pins;
 }

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { setStop } from '../../stores/draftStore';
+import { setCustomer } from '../../stores/sessionStore';
 import { createEstimateList, PRICED_DRAFT } from '../../testing/estimateFixtures';
 import { createErrorResponse, NETWORK_FAILURE } from '../../testing/fakeApi';
-import { createAddress, CUSTOMER, DROPOFF, PICKUP } from '../../testing/fixtures';
-import { renderApp } from '../../testing/renderApp';
+import { createAddress, CUSTOMER, DROPOFF, PICKUP, TARIFFS } from '../../testing/fixtures';
+import { advanceTime, renderApp } from '../../testing/renderApp';
 
 const SECOND_DROPOFF = createAddress({ title: 'улица Баумана, 19' });
 
@@ -61,6 +63,24 @@ describe('without a route', () => {
     expect(await screen.findByLabelText('Pickup address: улица Пушкина, 52')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['the pickup', () => setStop(0, SECOND_DROPOFF), 'Pickup address: улица Баумана, 19'],
+    ['the city', () => setCustomer({ ...CUSTOMER, cityId: 'vladivostok' }), 'Pickup address'],
+  ])(
+    'ignores a pin address that arrives after %s has changed',
+    async (_description, applyChange, expectedLabel) => {
+      const response = Promise.withResolvers();
+      await renderHome({ draft, routes: { 'GET /geocode/reverse': () => response.promise } });
+      await fireEvent(screen.getByTestId('map'), 'panEnd', { lat: 55.794, lon: 49.126, zoom: 14 });
+
+      await act(applyChange);
+      response.resolve(PICKUP);
+      await advanceTime(0);
+
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
+
   it('says that a city without tariffs takes no orders', async () => {
     await renderHome({ draft, routes: { 'GET /tariffs': { tariffs: [] } } });
 
@@ -92,6 +112,15 @@ describe('price', () => {
     expect(
       screen.getByText(/includes 2 h of work. Each further half hour is 1,000 ₽/),
     ).toBeOnTheScreen();
+  });
+
+  it('of a further half hour is marked as before the discount', async () => {
+    const estimateList = { ...createEstimateList({ discountRub: 400 }), discountPercent: 10 };
+    const { user } = await renderHome({ routes: { 'GET /estimates': estimateList } });
+
+    await user.press(screen.getByText('Discount 400 ₽'));
+
+    expect(screen.getByText(/1,000 ₽ before the discount/)).toBeOnTheScreen();
   });
 
   it('is calculated again after a failure', async () => {
@@ -173,6 +202,10 @@ it.each([
         'GET /orders': NETWORK_FAILURE,
       },
     },
+  ],
+  [
+    'This vehicle is not available in this city. Choose another',
+    { routes: { 'GET /tariffs': { tariffs: [TARIFFS[0]] } } },
   ],
   ['Shorten the comment to 500 characters', { draft: { comment: 'я'.repeat(501) } }],
   [

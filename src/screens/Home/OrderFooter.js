@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
-import { getCargoLines } from '../../domain/cargoCatalog';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaceOrder } from '../../hooks/usePlaceOrder';
 import { useCurrentCity } from '../../hooks/useReferenceData';
 import { formatHours, formatRub } from '../../i18n/format';
 import { deleteDraft } from '../../stores/draftStore';
+import { createOrderRequest } from './createOrderRequest';
 import ProblemNotice from './ProblemNotice';
+import { useOrderRecovery } from './useOrderRecovery';
 
 /**
  * The Order button with the price on it, under the reason why it is disabled or has failed.
@@ -29,27 +30,15 @@ export default function OrderFooter({ form, quote }) {
   const { draft, errors, handleSubmit } = form;
   const cost = quote.estimate?.cost;
   const fieldError = errors.scheduledAt ?? errors.comment;
+  const orderRequest = createOrderRequest(draft, city);
+  useOrderRecovery(orderRequest);
 
-  function submitOrder({ comment, scheduledAt }) {
-    const orderRequest = {
-      cityId: city.id,
-      pickup: draft.pickup,
-      dropoffs: draft.dropoffs,
-      vehicleClass: draft.vehicleClass,
-      moverCount: draft.moverCount,
-      mode: draft.mode,
-      scheduledAt: scheduledAt?.toISOString(),
-      comment,
-      cargoItems: getCargoLines(draft.cargoCounts).map(({ item, count }) => ({
-        itemId: item.id,
-        // Dispatch and the crew read Russian, whatever the customer's language.
-        name: t(`cargo.items.${item.id}`, { lng: 'ru' }),
-        count,
-      })),
-      expectedEstimateRub: cost.totalRub,
-    };
+  function submitOrder() {
     setSubmittedDraft(draft);
-    placeOrder.mutate(orderRequest, { onSuccess: openOrder });
+    placeOrder.mutate(
+      { ...orderRequest, expectedEstimateRub: cost.totalRub },
+      { onSuccess: openOrder },
+    );
   }
 
   function openOrder(order) {

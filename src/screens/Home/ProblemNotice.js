@@ -11,6 +11,7 @@ const QUOTE_REFUSAL_CODES = [
   'address_outside_service_area',
   'dropoff_too_close',
   'tariff_unavailable',
+  'vehicle_class_unavailable',
 ];
 
 /**

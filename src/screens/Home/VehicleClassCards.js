@@ -81,7 +81,7 @@ function VehicleClassCard({ tariff, estimate, isCalculating, isSelected }) {
           <Text
             weight="extrabold"
             numberOfLines={1}
-            adjustsFontSizeToFit
+
             maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
           >
             {price}

@@ -18,26 +18,32 @@ import { setStop, useDraftStore } from '../../stores/draftStore';
 export function usePickupAtPoint() {
   const { locationService } = useServices();
   const cityId = useCurrentCity().id;
-  const hasPickup = useDraftStore((draft) => draft.pickup !== null);
+  const pickup = useDraftStore((draft) => draft.pickup);
   const requestPosition = useCurrentPosition();
-  const latestPointRef = useRef(null);
+  const pendingPointRef = useRef(null);
+
+  // A pickup or a city chosen in the meantime cancels the lookup in flight.
+  useEffect(() => {
+    pendingPointRef.current = null;
+  }, [pickup, cityId]);
 
   useEffect(() => {
-    if (hasPickup) return undefined;
+    if (pickup) return undefined;
     let isCancelled = false;
     findAddressWithoutPrompt(locationService, cityId).then((address) => {
-      if (!isCancelled && address?.inServiceArea) setStop(0, address);
+      if (isCancelled || pendingPointRef.current) return;
+      if (address?.inServiceArea) setStop(0, address);
     });
     return () => {
       isCancelled = true;
     };
-  }, [hasPickup, locationService, cityId]);
+  }, [pickup, locationService, cityId]);
 
   async function setPickupAtPoint(point) {
-    latestPointRef.current = point;
+    pendingPointRef.current = point;
     try {
       const address = await fetchNearestAddress(cityId, point);
-      if (latestPointRef.current === point) setStop(0, { ...address, ...point });
+      if (pendingPointRef.current === point) setStop(0, address);
     } catch (error) {
       showErrorToast(error);
     }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { createEstimatesQuery, findEstimate } from '../../api/estimates';
 import { createTariffsQuery } from '../../api/referenceData';
+import { getStops } from '../../domain/stops';
 import { useCurrentCity } from '../../hooks/useReferenceData';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
@@ -25,7 +26,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
  */
 export function useQuote(draft) {
   const city = useCurrentCity();
-  const stops = [draft.pickup, ...draft.dropoffs];
+  const stops = getStops(draft);
   const hasRoute = draft.pickup !== null && draft.dropoffs.length > 0;
 
   const tariffs = useQuery(createTariffsQuery(city.id));
@@ -35,6 +36,7 @@ export function useQuote(draft) {
     enabled: hasRoute && !knownError,
   });
   useRefetchOnFocus(estimates);
+  const loadError = [estimates, tariffs].find((query) => query.isLoadingError)?.error;
 
   return {
     hasRoute,
@@ -42,7 +44,7 @@ export function useQuote(draft) {
     tariffs: tariffs.data ?? [],
     estimateList: estimates.data,
     estimate: findEstimate(estimates.data, draft),
-    error: knownError ?? [estimates, tariffs].find((query) => query.isLoadingError)?.error ?? null,
+    error: knownError ?? loadError ?? findClassError(draft.vehicleClass, tariffs.data),
     refetch: () => (estimates.isError ? estimates : tariffs).refetch(),
   };
 }
@@ -52,4 +54,9 @@ function findKnownError(stops, tariffs) {
   if (tariffs?.length === 0) return { code: 'tariff_unavailable' };
   const pointIndex = stops.findIndex((stop) => stop?.inServiceArea === false);
   return pointIndex >= 0 ? { code: 'address_outside_service_area', details: { pointIndex } } : null;
+}
+
+function findClassError(vehicleClass, tariffs) {
+  const isUnavailable = tariffs?.every((tariff) => tariff.vehicleClass !== vehicleClass);
+  return isUnavailable ? { code: 'vehicle_class_unavailable' } : null;
 }

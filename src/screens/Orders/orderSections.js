@@ -42,5 +42,6 @@ function removeOlderVersions(orders) {
 function formatMonth(time, city) {
   const [month, year] = formatInCity(time, city, 'LLLL yyyy').split(' ');
   const monthName = month[0].toUpperCase() + month.slice(1);
-  return Number(year) === getServerTime().getFullYear() ? monthName : `${monthName} ${year}`;
+  const isCurrentYear = year === formatInCity(getServerTime(), city, 'yyyy');
+  return isCurrentYear ? monthName : `${monthName} ${year}`;
 }

@@ -36,7 +36,7 @@ export default function PickOnMapScreen({ navigation, route }) {
     queryKey: ['nearestAddress', city.id, lat, lon],
     queryFn: () => fetchNearestAddress(city.id, { lat, lon }),
   });
-  const address = query.data && { ...query.data, text: addressText ?? query.data.text, lat, lon };
+  const address = query.data && { ...query.data, text: addressText ?? query.data.text };
 
   function handlePanEnd(nextCenter) {
     setIsPanning(false);

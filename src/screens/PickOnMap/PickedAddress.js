@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import LiveText from '../../components/LiveText';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import Skeleton from '../../components/Skeleton';
@@ -27,9 +28,9 @@ export default function PickedAddress({ address, query }) {
   return (
     <View style={styles.content}>
       {address ? (
-        <Text variant="heading" role="heading" aria-live="polite">
+        <LiveText variant="heading" role="heading">
           {address.text}
-        </Text>
+        </LiveText>
       ) : (
         <Skeleton width="70%" height={typography.heading.lineHeight} />
       )}

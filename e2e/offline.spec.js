@@ -56,7 +56,7 @@ test.describe('after a cold start with no network', () => {
 
     await page.getByRole('button', { name: 'Call support' }).click();
 
-    expect(await app.getOpenedUrls()).toEqual(['tel:+78000000000']);
+    await expect.poll(() => app.getOpenedUrls()).toEqual(['tel:+78000000000']);
   });
 
   test('the customer can sign out', async ({ page, t }) => {

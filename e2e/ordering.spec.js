@@ -84,11 +84,28 @@ test('a double tap creates one scheduled order', async ({ page, t }) => {
 test('a lost response and a relaunch create no second order', async ({ app, network, page, t }) => {
   await chooseRoute(page, t);
   await acceptSuggestedTime(page);
+  // With no order list, only the idempotency key can prevent a second order.
+  await network.pauseRequests('GET', '/orders');
   const restoreResponses = await network.dropResponses('POST', '/orders');
   await getOrderButton(page, t).click();
   await expect(page.getByText('it will not create a second order')).toBeVisible();
   await restoreResponses();
   await app.relaunch();
+
+  await getOrderButton(page, t).click();
+
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible();
+  expect(await api.getOrders(customer)).toHaveLength(1);
+});
+
+test('an order whose response was lost opens without a second press', async ({
+  network,
+  page,
+  t,
+}) => {
+  await chooseRoute(page, t);
+  await acceptSuggestedTime(page);
+  await network.dropResponses('POST', '/orders');
 
   await getOrderButton(page, t).click();
 

@@ -11,6 +11,7 @@ test("acceptance 9: a friend's first order earns a 10% discount", async ({ app, 
     await app.launch({ customer: inviter });
     await openTab(page, t, 'Invite');
     await page.getByRole('button', { name: 'Share the code' }).click();
+    await expect.poll(() => app.getSharedMessages()).toHaveLength(1);
     const [message] = await app.getSharedMessages();
     return message.split('kuzovok:/')[1];
   });

@@ -14,7 +14,7 @@ export class PreviewApp {
 
   /**
    * Launches a fresh install, signed in as `customer` when one is given.
-   * @param {{ customer?: { token: string }, pushPermission?: 'denied', path?: string }} [options]
+   * @param {{ customer?: { token: string }, pushPermission?: 'granted' | 'denied', path?: string }} [options]
    */
   async launch({ customer, pushPermission, path = '/' } = {}) {
     const storageItems = [
@@ -45,7 +45,9 @@ export class PreviewApp {
   async pickDateTime(wallClockTime) {
     const [date, time] = wallClockTime.split('T');
     await this.#page.getByTestId(`picker-day-${date}`).click();
-    await this.#page.getByTestId('picker-time').fill(time);
+    const timeField = this.#page.getByTestId('picker-time');
+    await timeField.fill(time);
+    await timeField.blur();
   }
 
   /** @param {{ orderId: string, status: string, wasTapped: boolean }} pushMessage */

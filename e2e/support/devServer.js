@@ -1,6 +1,8 @@
 // Client of the dev server's /dev routes.
 import { sendRequest } from './http.js';
 
+const MORNING_UTC_HOUR = 7;
+
 /** @returns {Promise<Date>} The server's time, which earlier tests may have advanced. */
 export async function getTime() {
   const { time } = await sendRequest('GET', '/dev/state');
@@ -13,6 +15,17 @@ export async function getTime() {
  */
 export async function advanceClock({ minutes = 0, seconds = 0 }) {
   await sendRequest('POST', '/dev/clock/advance', { body: { seconds: minutes * 60 + seconds } });
+}
+
+/** Advances the server's clock to the next 10:00 in Moscow. */
+export async function advanceClockToMorning() {
+  const now = await getTime();
+  const morning = new Date(now);
+  morning.setUTCHours(MORNING_UTC_HOUR, 0, 0, 0);
+  if (morning <= now) {
+    morning.setUTCDate(morning.getUTCDate() + 1);
+  }
+  await advanceClock({ seconds: Math.ceil((morning - now) / 1000) });
 }
 
 /** @param {'normal' | 'no_crew' | 'lost_signal' | 'late' | 'crew_withdrawal'} scenario */

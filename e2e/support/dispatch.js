@@ -51,11 +51,7 @@ export async function withdrawCrew(order) {
   await sendDispatchRequest('DELETE', `/orders/${order.id}/crew`);
 }
 
-/**
- * @param {Order} order
- * @param {{ status: string, billedHours?: number, cancelReason?: string }} body
- */
-export async function postStatus(order, body) {
+async function postStatus(order, body) {
   await sendDispatchRequest('POST', `/orders/${order.id}/status`, body);
 }
 

@@ -3,7 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { startApiProxy } from './apiProxy.js';
 import { recordBrowserErrors } from './browserErrors.js';
 import { captureVariants } from './captureVariants.js';
-import { setScenario } from './devServer.js';
+import { advanceClockToMorning, setScenario } from './devServer.js';
 import { createClientAddressHeaders } from './http.js';
 import { Network } from './Network.js';
 import { PreviewApp } from './PreviewApp.js';
@@ -42,6 +42,8 @@ export const test = baseTest.extend({
 
   app: async ({ page, baseURL, apiProxy, safeAreaInsets, scenario }, use) => {
     await setScenario(scenario);
+    // The time of day then depends on neither the real time nor the preceding tests.
+    await advanceClockToMorning();
     if (process.env.PREVIEW_URL) {
       // Disconnects Metro's hot reloading, so that editing a file does not affect a running test.
       await page.routeWebSocket(/\/(hot|message)\b/, () => {});

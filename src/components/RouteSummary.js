@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getStops } from '../domain/stops';
 import { formatAddressDetails } from '../i18n/format';
 import { radii, spacing, useStyles } from '../theme';
 import StopMarker from './StopMarker';
@@ -11,7 +12,7 @@ import Text from './Text';
  */
 export default function RouteSummary({ order, isDetailed = false }) {
   const styles = useStyles(createStyles);
-  const stops = [order.pickup, ...order.dropoffs];
+  const stops = getStops(order);
 
   return (
     <View>

@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 
 import SignInScreen from '../screens/SignIn/SignInScreen';
 import { useSessionStore } from '../stores/sessionStore';
@@ -9,6 +10,8 @@ import SessionGate from './SessionGate';
 // `kuzovok://invite/CODE` matters only before sign-up, so Profile setup reads it itself.
 const LINKING = {
   prefixes: ['kuzovok://'],
+  // The default waits only 150 ms for the launch URL, and misses a link opened before sign-in.
+  getInitialURL: () => getLinkingURL(),
   config: { initialRouteName: 'Tabs', screens: { Tabs: '', ActiveOrder: 'orders/:orderId' } },
 };
 

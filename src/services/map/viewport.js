@@ -6,6 +6,9 @@ const SINGLE_POINT_ZOOM = 14;
 const MAX_FIT_ZOOM = 15;
 // Room for the labels of pins and workers, which stand above their points.
 const MARGIN = { top: 68, bottom: 40, side: 76 };
+// In a low strip of map the full margin would leave so little room that the pins overlap.
+const COMPACT_MARGIN = { top: 48, bottom: 20, side: 76 };
+const MAX_COMPACT_HEIGHT = 220;
 const MIN_FIT_SIZE = 40;
 
 /**
@@ -25,15 +28,17 @@ export function calculateViewport({ points, zoom }, padding, size) {
   const positions = points.map(projectPoint);
   const xRange = getRange(positions.map(({ x }) => x));
   const yRange = getRange(positions.map(({ y }) => y));
-  const fitWidth = size.width - 2 * MARGIN.side;
-  const fitHeight = size.height - padding.top - padding.bottom - MARGIN.top - MARGIN.bottom;
+  const visibleHeight = size.height - padding.top - padding.bottom;
+  const margin = visibleHeight > MAX_COMPACT_HEIGHT ? MARGIN : COMPACT_MARGIN;
+  const fitWidth = size.width - 2 * margin.side;
+  const fitHeight = visibleHeight - margin.top - margin.bottom;
   const fittedZoom = Math.min(
     Math.log2(Math.max(fitWidth, MIN_FIT_SIZE) / xRange.length),
     Math.log2(Math.max(fitHeight, MIN_FIT_SIZE) / yRange.length),
     zoom ?? MAX_FIT_ZOOM,
   );
   const center = unprojectPosition({ x: xRange.midpoint, y: yRange.midpoint });
-  const marginOffset = (MARGIN.bottom - MARGIN.top) / 2;
+  const marginOffset = (margin.bottom - margin.top) / 2;
   return shiftViewport({ center, zoom: fittedZoom }, paddingOffset + marginOffset);
 }
 

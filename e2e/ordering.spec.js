@@ -85,7 +85,7 @@ test('a lost response and a relaunch create no second order', async ({ app, netw
   await chooseRoute(page, t);
   await acceptSuggestedTime(page);
   // With no order list, only the idempotency key can prevent a second order.
-  await network.pauseRequests('GET', '/orders');
+  await network.failRequests('GET', '/orders');
   const restoreResponses = await network.dropResponses('POST', '/orders');
   await getOrderButton(page, t).click();
   await expect(page.getByText('it will not create a second order')).toBeVisible();

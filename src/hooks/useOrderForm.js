@@ -9,13 +9,14 @@ import { getServerTime } from '../api/serverClock';
 import { getScheduledTime, getScheduleWindow } from '../domain/schedule';
 import { useDraftStore } from '../stores/draftStore';
 import { useConfig, useCurrentCity } from './useReferenceData';
+import { useServerTimeSelector } from './useServerTimeSelector';
 
 /** @import { FieldErrors, UseFormHandleSubmit } from 'react-hook-form' */
 /** @import { Draft } from '../stores/draftStore' */
 
 /**
- * Validates the draft's comment and time after every change, and again on submit. The server
- * validates the addresses when it prices them.
+ * Validates the draft's comment and time after every change, every minute and on submit. The
+ * server validates the addresses when it prices them.
  * @returns {{
  *   draft: Omit<Draft, 'idempotencyKey' | 'submittedAt'>,
  *   errors: FieldErrors<{ comment: string, scheduledAt: Date | null }>,
@@ -36,9 +37,12 @@ export function useOrderForm() {
     resetOptions: { keepErrors: true },
   });
 
+  // The bookable range moves with the server's clock, which is unknown until the first response.
+  const serverMinute = useServerTimeSelector((nowMs) => Math.floor(nowMs / 60_000));
+
   useEffect(() => {
     trigger();
-  }, [trigger, draft, t]);
+  }, [trigger, draft, t, serverMinute]);
 
   return { draft, errors: formState.errors, handleSubmit };
 }

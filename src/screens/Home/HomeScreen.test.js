@@ -135,6 +135,27 @@ describe('price', () => {
   });
 });
 
+describe('a stored scheduled time', () => {
+  const draft = { mode: 'scheduled', scheduledLocalTime: '2027-01-09T15:01' };
+
+  it("is accepted on a phone whose clock is a month behind the server's", async () => {
+    jest.setSystemTime(new Date('2026-12-09T11:00:00.000Z'));
+    await renderHome({ draft });
+
+    await advanceTime(1_000);
+
+    expect(getOrderButton()).toBeEnabled();
+  });
+
+  it('disables Order once it is less than 60 minutes ahead', async () => {
+    await renderHome({ draft });
+
+    await advanceTime(120_000);
+
+    expect(getOrderButton()).toBeDisabled();
+  });
+});
+
 describe('movers', () => {
   it('are limited to four', async () => {
     await renderHome({ draft: { moverCount: 4 } });

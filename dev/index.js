@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
+import { preventHiddenScrolling } from './preventHiddenScrolling';
 import PreviewRoot from './PreviewRoot';
 import { createPreviewServices } from './services/createPreviewServices';
 
@@ -10,5 +11,6 @@ const apiUrl =
   'http://localhost:3000';
 const { services, controls } = createPreviewServices({ apiUrl });
 window.preview = controls;
+preventHiddenScrolling();
 
 registerRootComponent(() => <PreviewRoot services={services} />);

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { loadDatabaseUrl } from '../src/config/index.js';
 import { connectDatabase } from '../src/db/connection.js';
-import { unwrapQueryError } from '../src/db/errors.js';
+import { UNDEFINED_TABLE_SQLSTATE, unwrapQueryError } from '../src/db/errors.js';
 import { importAddressFiles, OUTSIDE_SERVICE_AREAS } from '../src/services/addressImport/index.js';
 
 const USAGE = `Usage: npm run import:addresses -- [--replace] FILE...
@@ -12,7 +12,6 @@ const USAGE = `Usage: npm run import:addresses -- [--replace] FILE...
 
 // Most rows of a country-wide extract are outside the service areas.
 const MAX_PRINTED_OUTSIDE_COUNT = 10;
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 let invalidCount = 0;
 let outsideCount = 0;

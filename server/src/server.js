@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { connectDatabase } from './db/connection.js';
 import { assertDatabaseReady } from './db/migrate.js';
+import { closeHttpServer, createHttpServer } from './httpServer.js';
 import { deleteExpiredData } from './jobs/cleanup.js';
 import { startPeriodicJob } from './jobs/periodicJob.js';
 import { startPushQueue } from './jobs/pushQueue.js';
@@ -25,24 +25,12 @@ import { createRateLimiters } from './services/rateLimitService.js';
 const DEADLINE_INTERVAL_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const CLEANUP_INTERVAL_MS = 600_000;
-// Longer than a reverse proxy's usual 60 s, so that the proxy is the one to close a connection.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 // A slow query, a silent network or a frozen instance must not hold a connection or a lock forever.
 const DATABASE_TIMEOUTS_MS = {
   statement_timeout: 8000,
   query_timeout: 10_000,
   idle_in_transaction_session_timeout: 30_000,
 };
-const SHUTDOWN_TIMEOUT_MS = 10_000;
-const SHUTDOWN_POLL_INTERVAL_MS = 50;
-
-async function closeHttpServer(httpServer) {
-  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), SHUTDOWN_POLL_INTERVAL_MS);
-  const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await once(httpServer.close(), 'close');
-  clearInterval(idleTimer);
-  clearTimeout(timeoutTimer);
-}
 
 /**
  * Starts the HTTP API, the WebSocket endpoint and the background jobs.
@@ -50,7 +38,7 @@ async function closeHttpServer(httpServer) {
  * @returns {Promise<RunningServer>}
  */
 export async function startServer({ middlewares = [], ...dependencies }) {
-  const { config, logger, pushGateway } = dependencies;
+  const { clock, config, logger, pushGateway } = dependencies;
   // Resources are released in reverse order: by stop(), or at once if the start fails.
   const resources = new AsyncDisposableStack();
   const addResource = (resource) => resources.adopt(resource, () => resource.stop());
@@ -70,8 +58,7 @@ export async function startServer({ middlewares = [], ...dependencies }) {
       );
     }
 
-    const app = createApp(context, middlewares);
-    const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+    const httpServer = createHttpServer(createApp(context, middlewares), clock);
     resources.defer(() => closeHttpServer(httpServer));
     const socketServer = addResource(await startSocketServer(context, httpServer));
     await once(httpServer.listen(config.port, config.host), 'listening');

@@ -17,7 +17,7 @@ export async function getCustomer({ context, session }, res) {
 
 /** @type {RequestHandler} */
 export async function updateCustomer({ context, session, input }, res) {
-  res.json(await customerService.updateCustomer(context.db, session.customerId, input.body));
+  res.json(await customerService.updateCustomer(context, session.customerId, input.body));
 }
 
 /** @type {RequestHandler} */

@@ -1,5 +1,6 @@
 import * as locationService from '../services/locationService.js';
 import * as dispatchActions from '../services/order/dispatchActions.js';
+import * as orderPages from '../services/order/orderPages.js';
 import * as orderQueries from '../services/order/orderQueries.js';
 import * as workerService from '../services/workerService.js';
 import { serializeOrder } from './orderSerializer.js';
@@ -16,7 +17,7 @@ async function loadDispatchOrder({ db, clock }, orderId) {
 
 /** @type {RequestHandler} */
 export async function listDispatchOrders({ context, input }, res) {
-  const page = await orderQueries.listDispatchOrders(context.db, input.query);
+  const page = await orderPages.listDispatchOrders(context.db, input.query);
   const orders = page.orders.map((order) => serializeDispatchOrder(order, context.clock));
   res.json({ ...page, orders });
 }

@@ -1,5 +1,6 @@
 import * as customerActions from '../services/order/customerActions.js';
 import * as orderCreation from '../services/order/orderCreation.js';
+import * as orderPages from '../services/order/orderPages.js';
 import * as orderQueries from '../services/order/orderQueries.js';
 import * as trackingService from '../services/trackingService.js';
 import { serializeOrder } from './orderSerializer.js';
@@ -22,7 +23,7 @@ export async function createOrder({ context, session, input }, res) {
 
 /** @type {RequestHandler} */
 export async function listOrders({ context, session, input }, res) {
-  const page = await orderQueries.listCustomerOrders(context.db, session.customerId, input.query);
+  const page = await orderPages.listCustomerOrders(context.db, session.customerId, input.query);
   const now = context.clock.getCurrentTime();
   res.json({ ...page, orders: page.orders.map((order) => serializeOrder(order, now)) });
 }

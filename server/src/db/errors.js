@@ -1,5 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
+export const UNDEFINED_TABLE_SQLSTATE = '42P01';
+
 // SQLSTATE: connection exception, out of resources, not accepting connections, timeout, shutdown.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|55000|57014|57P..)$/;
 const NETWORK_ERROR_CODES = [

@@ -5,9 +5,9 @@ import { installPushQueue } from '../jobs/pushQueue.js';
 import { cities } from '../models/city.js';
 import { readCityCatalog } from './cityCatalog.js';
 import { connectDatabase } from './connection.js';
+import { UNDEFINED_TABLE_SQLSTATE } from './errors.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 /**
  * Applies pending migrations, installs the push queue and inserts missing cities. An advisory lock

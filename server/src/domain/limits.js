@@ -17,3 +17,5 @@ export const LIMITS = Object.freeze({
   referralPercent: 10,
   maxDiscountRub: 1000,
 });
+
+export const MAX_ETA_SECONDS = 24 * 60 * 60;

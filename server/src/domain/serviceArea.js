@@ -24,6 +24,14 @@ export function calculateDistanceMeters(from, to) {
   return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
 }
 
+/**
+ * @param {City} city
+ * @returns {Point}
+ */
+export function getCityCenter(city) {
+  return { lat: city.centerLat, lon: city.centerLon };
+}
+
 function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
@@ -44,7 +52,7 @@ export function classifyPoint(city, point) {
   const kmOutsideCity = Math.ceil(calculateDistanceMeters(point, nearestCityPoint) / 1000);
   const inCity = kmOutsideCity === 0;
 
-  const center = { lat: city.centerLat, lon: city.centerLon };
+  const center = getCityCenter(city);
   const inServiceArea =
     inCity || calculateDistanceMeters(point, center) <= city.suburbRadiusKm * 1000;
   return { inCity, kmOutsideCity, inServiceArea };

@@ -68,8 +68,23 @@ export async function startPushQueue({ databaseUrl, logger, handleJob }) {
     }
   }
 
+  async function runJobsInOrder(jobs) {
+    const results = [];
+    for (const job of jobs.toSorted((first, second) => first.createdOn - second.createdOn)) {
+      results.push(await runJob(job));
+    }
+    return results;
+  }
+
+  // A message replaces the order's previous notification, so a device must get the newest last.
+  async function runBatch(jobs) {
+    const jobsByDeviceId = Map.groupBy(jobs, (job) => job.data.deviceId);
+    const resultsByDevice = await Promise.all([...jobsByDeviceId.values()].map(runJobsInOrder));
+    return resultsByDevice.flat();
+  }
+
   await boss.start();
-  await boss.work(QUEUE_NAME, WORK_OPTIONS, (jobs) => Promise.all(jobs.map(runJob)));
+  await boss.work(QUEUE_NAME, WORK_OPTIONS, runBatch);
 
   return {
     async enqueueJobs(tx, payloads) {

@@ -1,7 +1,7 @@
 import { WebSocketServer } from 'ws';
 import { orderIdSchema } from '../schemas/orderRequestSchemas.js';
 import { assertOrderOwner, getOrder } from '../services/order/orderQueries.js';
-import { resumeSession } from '../services/sessionService.js';
+import { isSessionRevoked, resumeSession } from '../services/sessionService.js';
 import { startEventListener } from './eventChannel.js';
 import { CLOSE_CODES, SocketRegistry } from './socketRegistry.js';
 
@@ -32,6 +32,18 @@ async function authorizeRequest(context, request) {
     }
     context.logger.error({ err: error }, 'Socket authorization failed');
     return { closeCode: CLOSE_CODES.tryAgainLater };
+  }
+}
+
+/** The event of a revocation during the handshake arrives before the socket is subscribed. */
+async function closeSocketIfRevoked({ db, logger }, socket, sessionId) {
+  try {
+    if (await isSessionRevoked(db, sessionId)) {
+      socket.close(CLOSE_CODES.unauthorized);
+    }
+  } catch (error) {
+    logger.error({ err: error }, 'Socket authorization failed');
+    socket.close(CLOSE_CODES.tryAgainLater);
   }
 }
 
@@ -71,6 +83,7 @@ export async function startSocketServer(context, httpServer) {
       socket.on('error', logSocketError);
       if (subscription && listener.isConnected()) {
         registry.addSocket(socket, subscription);
+        closeSocketIfRevoked(context, socket, subscription.sessionId);
       } else {
         socket.close(closeCode ?? CLOSE_CODES.tryAgainLater);
       }

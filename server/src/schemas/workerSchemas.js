@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ETA_SECONDS } from '../domain/limits.js';
 import { workerRole } from '../models/worker.js';
 import {
   createTextSchema,
@@ -12,7 +13,6 @@ import {
 import { orderIdSchema } from './orderRequestSchemas.js';
 
 const MAX_LOCATION_BATCH_SIZE = 500;
-const MAX_ETA_SECONDS = 24 * 60 * 60;
 
 export const workerIdSchema = createTextSchema({ minLength: 1, maxLength: 64 });
 export const workerParamsSchema = z.object({ id: workerIdSchema });

@@ -4,6 +4,7 @@ import { generateReferralCode } from '../domain/referralCode.js';
 import { ApiError } from '../errors.js';
 import { customers } from '../models/customer.js';
 import { getCity } from './cityService.js';
+import { markActiveOrdersUpdated } from './order/orderQueries.js';
 import { createPendingCredit } from './referralService.js';
 
 /** @import { Database } from '../db/connection.js' */
@@ -100,18 +101,24 @@ export async function lockCustomer(tx, customerId) {
 }
 
 /**
- * @param {Database} db
+ * Changes the profile. Dispatch reads the name from an order, so the active orders change with it.
+ * @param {import('../app.js').Context} context
  * @param {string} customerId
  * @param {{ name?: string, cityId?: string }} changes At least one of the two.
  * @returns {Promise<Customer>}
  */
-export async function updateCustomer(db, customerId, { name, cityId }) {
+export async function updateCustomer({ db, clock }, customerId, { name, cityId }) {
   const city = cityId ? await getCity(db, cityId) : null;
-  return requireCustomer(
-    await db
+
+  return runTransaction(db, async (tx) => {
+    const rows = await tx
       .update(customers)
       .set({ name, cityId: city?.id })
       .where(matchCustomer(customerId))
-      .returning(),
-  );
+      .returning();
+    if (name) {
+      await markActiveOrdersUpdated(tx, customerId, clock.getCurrentTime());
+    }
+    return requireCustomer(rows);
+  });
 }

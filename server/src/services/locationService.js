@@ -1,6 +1,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import { runTransaction } from '../db/connection.js';
 import { approximateRoute } from '../domain/approximateRoute.js';
+import { MAX_ETA_SECONDS } from '../domain/limits.js';
 import { isCrewApproaching } from '../domain/orderStatus.js';
 import { addMinutes } from '../domain/time.js';
 import { orders } from '../models/order.js';
@@ -33,7 +34,12 @@ function correctClockSkew(point, now) {
 }
 
 function estimateEtaSeconds(point, { status, pickup }) {
-  return isCrewApproaching(status) ? approximateRoute([point, pickup]).durationSeconds : null;
+  if (!isCrewApproaching(status)) {
+    return null;
+  }
+  // A faulty GPS fix can be thousands of kilometres away.
+  const { durationSeconds } = approximateRoute([point, pickup]);
+  return durationSeconds <= MAX_ETA_SECONDS ? durationSeconds : null;
 }
 
 /** Returns the worker's newest point on the assigned order, unless the stored one is newer. */

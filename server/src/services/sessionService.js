@@ -77,6 +77,15 @@ export async function resumeSession({ db, clock }, token) {
 }
 
 /**
+ * @param {Database} db
+ * @param {string} sessionId
+ * @returns {Promise<boolean>}
+ */
+export async function isSessionRevoked(db, sessionId) {
+  return (await db.$count(sessions, eq(sessions.id, sessionId))) === 0;
+}
+
+/**
  * Keeps a session from being revoked until the transaction ends. Throws if it already was.
  * @param {Database} tx
  * @param {string} sessionId

@@ -15,6 +15,10 @@ const CODE_LIFETIME_MINUTES = 5;
 const MAX_ATTEMPT_COUNT = 5;
 const RESEND_DELAY_SECONDS = 60;
 
+function hashCode({ authSecret }, phoneE164, code) {
+  return hashWithSecret(authSecret, `${phoneE164}:${code}`);
+}
+
 /** Starts the resend delay atomically, so that concurrent requests send one SMS. */
 async function startResendDelay(db, phoneHash, now) {
   const resendAt = addMinutes(now, RESEND_DELAY_SECONDS / 60);
@@ -50,7 +54,7 @@ async function issueCode({ db, clock, config, logger, smsGateway }, request) {
     throw new ApiError('sms_unavailable', 'The SMS gateway did not accept the message');
   }
   await updateRow({
-    codeHash: hashWithSecret(config.authSecret, `${phoneE164}:${code}`),
+    codeHash: hashCode(config, phoneE164, code),
     expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES),
     attemptCount: 0,
     consentVersion,
@@ -104,7 +108,7 @@ export async function verifySignInCode(context, { phoneE164, code }) {
     const message = `A code allows ${MAX_ATTEMPT_COUNT} attempts; request a new one`;
     throw createRetryError('too_many_attempts', message, row.resendAt - now);
   }
-  if (row.codeHash !== hashWithSecret(config.authSecret, `${phoneE164}:${code}`)) {
+  if (row.codeHash !== hashCode(config, phoneE164, code)) {
     throw new ApiError('invalid_code', 'The code does not match the one sent to phoneE164');
   }
 

@@ -4,7 +4,12 @@ import { addMinutes } from '../domain/time.js';
 import { ApiError } from '../errors.js';
 import { trackingLinks } from '../models/trackingLink.js';
 import { hashText, hashWithSecret } from './hashing.js';
-import { assertOrderOwner, getOrder, runWithLockedOrder } from './order/orderQueries.js';
+import {
+  assertOrderOwner,
+  getOrder,
+  isAnonymized,
+  runWithLockedOrder,
+} from './order/orderQueries.js';
 
 /** @import { Context } from '../app.js' */
 /** @import { Order } from '../models/order.js' */
@@ -59,7 +64,12 @@ export async function findTrackedOrder({ db, clock }, token) {
     .select()
     .from(trackingLinks)
     .where(and(eq(trackingLinks.tokenHash, hashText(token)), isUnexpired));
-  return link ? getOrder(db, link.orderId) : null;
+  if (!link) {
+    return null;
+  }
+  // An account deletion can commit between the two queries.
+  const order = await getOrder(db, link.orderId);
+  return isAnonymized(order) ? null : order;
 }
 
 /**

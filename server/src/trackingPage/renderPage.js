@@ -13,7 +13,7 @@ const eta = new Eta({ views: fileURLToPath(new URL('templates', import.meta.url)
 
 function formatTitle(status, location, { texts, now }) {
   const isLocationFresh = location && now - new Date(location.recordedAt) <= MAX_LOCATION_AGE_MS;
-  if (isCrewApproaching(status) && isLocationFresh) {
+  if (isCrewApproaching(status) && isLocationFresh && location.etaSeconds !== null) {
     return texts.formatEta(Math.max(1, Math.ceil(location.etaSeconds / 60)));
   }
   return texts.titles[status];

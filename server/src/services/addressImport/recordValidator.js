@@ -13,7 +13,7 @@ const MAX_HOUSE_LENGTH = 30;
 const DATE_PATTERN =
   /янв|фев|мар|апр|ма[йя]|июн|июл|авг|сен|окт|ноя|дек|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|^\d+[./]\d+[./]\d{4}$|^\d{4}-\d\d-\d\d$/i;
 
-function createTextSchema(maxLength) {
+function createCleanedTextSchema(maxLength) {
   return z
     .string()
     .overwrite((text) =>
@@ -40,9 +40,9 @@ function createCoordinateSchema(maxDegrees) {
 
 const addressRowSchema = z
   .object({
-    locality: createTextSchema(MAX_NAME_LENGTH),
-    street: createTextSchema(MAX_NAME_LENGTH),
-    house: createTextSchema(MAX_HOUSE_LENGTH)
+    locality: createCleanedTextSchema(MAX_NAME_LENGTH),
+    street: createCleanedTextSchema(MAX_NAME_LENGTH),
+    house: createCleanedTextSchema(MAX_HOUSE_LENGTH)
       .refine((house) => /\d/.test(house), 'has no number')
       .refine((house) => !DATE_PATTERN.test(house), 'is a date; format the column as text'),
     lat: createCoordinateSchema(90),

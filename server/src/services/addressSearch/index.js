@@ -6,7 +6,7 @@ import { findNeighbourHouse } from '../../domain/address/houseMatcher.js';
 import { parseCoordinates, parseQuery } from '../../domain/address/queryParser.js';
 import { compareHouses, rankAddresses, rankStreets } from '../../domain/address/ranking.js';
 import { createTermLookups } from '../../domain/address/searchTerms.js';
-import { calculateDistanceMeters, classifyPoint } from '../../domain/serviceArea.js';
+import { calculateDistanceMeters, classifyPoint, getCityCenter } from '../../domain/serviceArea.js';
 import { getCity } from '../cityService.js';
 import * as queries from './addressQueries.js';
 
@@ -19,10 +19,6 @@ const MAX_REVERSE_DISTANCE_METERS = 100;
 
 const CITY_CATALOG = readCityCatalog();
 
-function getCenter(city) {
-  return { lat: city.centerLat, lon: city.centerLon };
-}
-
 async function findMatches(db, city, interpretations) {
   const lookups = JSON.stringify(createTermLookups(interpretations, city.id));
   const streets = await queries.selectCandidateStreets(db, { lookups });
@@ -32,7 +28,7 @@ async function findMatches(db, city, interpretations) {
     number: typedHouse?.number,
   }));
   const houses = await queries.selectNumberedHouses(db, { keys: JSON.stringify(keys) });
-  return rankAddresses(streetMatches, houses, getCenter(city));
+  return rankAddresses(streetMatches, houses, getCityCenter(city));
 }
 
 /** Returns the street at its closest house number, then the completions of the typed number. */
@@ -96,7 +92,7 @@ async function suggestInNamedCity(db, city, interpretations) {
     ? await findAddresses(db, mention.city, interpretations)
     : [];
   if (address) return [describeAddress(city, address)];
-  return [describePoint(city, getCenter(mention.city), mention.city.name)];
+  return [describePoint(city, getCityCenter(mention.city), mention.city.name)];
 }
 
 /**

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/connection.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ACTIVE_STATUSES } from '../../domain/orderStatus.js';
@@ -8,10 +8,9 @@ import { orders } from '../../models/order.js';
 
 /** @import { Database } from '../../db/connection.js' */
 /** @import { Order } from '../../models/order.js' */
-/** @typedef {{ time: Date, orderNumber: number }} Cursor */
-/** @typedef {{ orders: Order[], nextCursor: string | null }} OrderPage */
 
-const orderColumns = {
+/** An order with the last positions of its crew. */
+export const orderColumns = {
   ...getTableColumns(orders),
   locationsByWorkerId: sql`(
     select json_object_agg(worker_id, location) from assignments where order_id = orders.id
@@ -25,11 +24,20 @@ const selectOrder = definePreparedQuery('select_order', (db) =>
     .where(eq(orders.id, sql.placeholder('orderId'))),
 );
 
-function selectOrdersWithCustomer(db) {
+/**
+ * Starts a query for orders with their customer's name and phone.
+ * @param {Database} db
+ * @returns {import('drizzle-orm/pg-core').PgSelect}
+ */
+export function selectOrdersWithCustomer(db) {
   return db
     .select({ ...orderColumns, customer: { name: customers.name, phoneE164: customers.phoneE164 } })
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId));
+}
+
+function matchActiveOrders(customerId) {
+  return and(eq(orders.customerId, customerId), inArray(orders.status, ACTIVE_STATUSES));
 }
 
 function createNotFoundError(orderId) {
@@ -43,16 +51,6 @@ function requireOrder([order], orderId) {
   return order;
 }
 
-/** `rows` holds up to `limit + 1` orders; the extra one shows that another page exists. */
-function createPage(rows, limit, timeColumnName) {
-  if (rows.length <= limit) {
-    return { orders: rows, nextCursor: null };
-  }
-  const lastOrder = rows[limit - 1];
-  const nextCursor = `${lastOrder[timeColumnName].getTime()}-${lastOrder.orderNumber}`;
-  return { orders: rows.slice(0, limit), nextCursor };
-}
-
 /**
  * @param {Database} db
  * @param {string} orderId
@@ -63,12 +61,22 @@ export async function getOrder(db, orderId) {
 }
 
 /**
- * Throws `not_found` for another customer's order, exactly as for one that does not exist.
+ * Tells whether the order's customer has deleted the account.
+ * @param {Order} order
+ * @returns {boolean}
+ */
+export function isAnonymized(order) {
+  return order.pickup === null;
+}
+
+/**
+ * Throws `not_found` for another customer's order, exactly as for one that does not exist. An
+ * anonymized order has no owner, so a request that overlaps a deletion cannot add personal data.
  * @param {Order} order
  * @param {string | null} customerId
  */
 export function assertOrderOwner(order, customerId) {
-  if (order.customerId !== customerId) {
+  if (order.customerId !== customerId || isAnonymized(order)) {
     throw createNotFoundError(order.id);
   }
 }
@@ -131,31 +139,21 @@ export function listActiveOrders(db, customerId) {
   return db
     .select({ id: orders.id, mode: orders.mode })
     .from(orders)
-    .where(and(eq(orders.customerId, customerId), inArray(orders.status, ACTIVE_STATUSES)));
+    .where(matchActiveOrders(customerId));
 }
 
 /**
- * Returns a page of a customer's orders, newest first.
- * @param {Database} db
+ * Gives a customer's active orders a new version, so that dispatch's next poll returns them.
+ * @param {Database} tx
  * @param {string} customerId
- * @param {{ limit: number, cursor?: Cursor, isActive?: boolean }} query
- * @returns {Promise<OrderPage>}
+ * @param {Date} updatedAt
+ * @returns {Promise<void>}
  */
-export async function listCustomerOrders(db, customerId, { limit, cursor, isActive }) {
-  const rows = await db
-    .select(orderColumns)
-    .from(orders)
-    .where(
-      and(
-        eq(orders.customerId, customerId),
-        isActive ? inArray(orders.status, ACTIVE_STATUSES) : undefined,
-        cursor &&
-          sql`(${orders.createdAt}, ${orders.orderNumber}) < (${cursor.time}, ${cursor.orderNumber})`,
-      ),
-    )
-    .orderBy(desc(orders.createdAt), desc(orders.orderNumber))
-    .limit(limit + 1);
-  return createPage(rows, limit, 'createdAt');
+export async function markActiveOrdersUpdated(tx, customerId, updatedAt) {
+  await tx
+    .update(orders)
+    .set({ version: sql`${orders.version} + 1`, updatedAt })
+    .where(matchActiveOrders(customerId));
 }
 
 /**
@@ -166,26 +164,4 @@ export async function listCustomerOrders(db, customerId, { limit, cursor, isActi
  */
 export async function getDispatchOrder(db, orderId) {
   return requireOrder(await selectOrdersWithCustomer(db).where(eq(orders.id, orderId)), orderId);
-}
-
-/**
- * Returns a page of all customers' orders, least recently updated first.
- * @param {Database} db
- * @param {{ limit: number, cursor?: Cursor, status?: string, cityId?: string, updatedSince?: Date }} query
- * @returns {Promise<OrderPage>}
- */
-export async function listDispatchOrders(db, { limit, cursor, status, cityId, updatedSince }) {
-  const rows = await selectOrdersWithCustomer(db)
-    .where(
-      and(
-        status && eq(orders.status, status),
-        cityId && eq(orders.cityId, cityId),
-        updatedSince && gte(orders.updatedAt, updatedSince),
-        cursor &&
-          sql`(${orders.updatedAt}, ${orders.orderNumber}) > (${cursor.time}, ${cursor.orderNumber})`,
-      ),
-    )
-    .orderBy(orders.updatedAt, orders.orderNumber)
-    .limit(limit + 1);
-  return createPage(rows, limit, 'updatedAt');
 }

@@ -4,32 +4,43 @@
  */
 
 /**
- * Creates a client of the server's HTTP API. A failed request rejects with an error that has the
- * response's `status`.
+ * Sends a request to the server's HTTP API and returns the response body, parsed if it is JSON. A
+ * response other than 2xx rejects with an error that has its `status`.
+ * @param {string} method
+ * @param {string} url
+ * @param {{ token?: string, body?: object, headers?: object }} options
+ * @returns {Promise<any>}
+ */
+export async function sendRequest(method, url, { token, body, headers }) {
+  const response = await fetch(url, {
+    method,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...headers,
+    },
+    body: JSON.stringify(body),
+  });
+  const { status } = response;
+  const text = await response.text();
+  if (!response.ok) {
+    throw Object.assign(new Error(`${method} ${url} responded with ${status}: ${text}`), {
+      status,
+    });
+  }
+  return response.headers.get('Content-Type')?.includes('json') ? JSON.parse(text) : text;
+}
+
+/**
  * @param {string} baseUrl
  * @param {string} [token] A session token or the dispatch API key.
  * @returns {ApiClient}
  */
 export function createApiClient(baseUrl, token) {
-  const headers = {
-    'Content-Type': 'application/json',
-    ...(token && { Authorization: `Bearer ${token}` }),
-  };
-
-  async function sendRequest(method, path, body) {
-    const response = await fetch(baseUrl + path, { method, headers, body: JSON.stringify(body) });
-    const { status } = response;
-    if (!response.ok) {
-      const message = `${method} ${path} responded with ${status}: ${await response.text()}`;
-      throw Object.assign(new Error(message), { status });
-    }
-    return status === 204 ? null : response.json();
-  }
-
   return {
-    get: (path) => sendRequest('GET', path),
-    post: (path, body) => sendRequest('POST', path, body),
-    put: (path, body) => sendRequest('PUT', path, body),
-    delete: (path) => sendRequest('DELETE', path),
+    get: (path) => sendRequest('GET', baseUrl + path, { token }),
+    post: (path, body) => sendRequest('POST', baseUrl + path, { token, body }),
+    put: (path, body) => sendRequest('PUT', baseUrl + path, { token, body }),
+    delete: (path) => sendRequest('DELETE', baseUrl + path, { token }),
   };
 }

@@ -33,14 +33,21 @@ async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-async function runStatement(connectionString, statement) {
+/**
+ * Runs one statement on its own connection, and returns its rows.
+ * @param {string} connectionString
+ * @param {string} statement
+ * @param {unknown[]} [values]
+ * @returns {Promise<object[]>}
+ */
+export async function runStatement(connectionString, statement, values) {
   const client = new pg.Client({
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect();
   try {
-    await client.query(statement);
+    return (await client.query(statement, values)).rows;
   } finally {
     await client.end();
   }

@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { featureCollection, lineString, point, polygon } from '@turf/helpers';
 
-import { calculateDistanceMeters } from '../../src/domain/serviceArea.js';
+import { calculateDistanceMeters, getCityCenter } from '../../src/domain/serviceArea.js';
 import { getLengthMeters, getSegments } from './geometry.js';
 import { listHouses } from './houses.js';
 import { convertToPoint, convertToPosition } from './projection.js';
@@ -87,7 +87,7 @@ export function createSampleRoutingEngine(cities) {
  */
 export function findNearestCity(cities, { lat, lon }) {
   const getCenterDistanceMeters = (city) =>
-    calculateDistanceMeters({ lat, lon }, { lat: city.centerLat, lon: city.centerLon });
+    calculateDistanceMeters({ lat, lon }, getCityCenter(city));
   return cities.reduce((nearest, city) =>
     getCenterDistanceMeters(city) < getCenterDistanceMeters(nearest) ? city : nearest,
   );

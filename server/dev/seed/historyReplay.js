@@ -1,3 +1,4 @@
+import { describeAddress } from '../../src/domain/address/geocodedAddress.js';
 import { createApiClient } from '../apiClient.js';
 import { createSampleAddresses } from '../sampleCity/index.js';
 import { assignSampleCrew } from '../simulator/crews.js';
@@ -81,10 +82,9 @@ async function finishOrder({ clock, customerApi, dispatchApi, processDeadlines }
 }
 
 function listAddresses(city) {
-  return createSampleAddresses(city).map(({ locality, street, house, lat, lon }) => {
-    const title = `${street}, ${house}`;
-    return { text: locality === city.name ? title : `${locality}, ${title}`, lat, lon };
-  });
+  return createSampleAddresses(city).map((row) =>
+    describeAddress(city, { ...row, name: row.street, label: row.house }),
+  );
 }
 
 function getPastTime({ daysAgo, localTime }) {

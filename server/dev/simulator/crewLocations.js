@@ -4,6 +4,7 @@ import { bearing } from '@turf/bearing';
 import { destination } from '@turf/destination';
 import { bearingToAzimuth } from '@turf/helpers';
 import { length } from '@turf/length';
+import { isCrewApproaching } from '../../src/domain/orderStatus.js';
 
 const VAN_APPROACH = { lengthKm: 2.8, bearingOffset: 0 };
 const LONE_MOVER_APPROACH = { lengthKm: 1.2, bearingOffset: 110 };
@@ -23,7 +24,7 @@ const HEADING_SPAN_KM = 0.02;
  */
 export async function locateCrew(order, step, routingEngine) {
   const locateWorker = (approach) =>
-    order.status === 'assigned' || order.status === 'en_route'
+    isCrewApproaching(order.status)
       ? locateBeforePickup({ order, step, approach, routingEngine })
       : locateAfterPickup(order, step);
 

@@ -6,6 +6,7 @@ import {
   advanceOrder,
   createOrder,
   createOrderInStatus,
+  getOrder,
   postCancellation,
   setUpOrderServer,
 } from '../support/orders.js';
@@ -143,4 +144,12 @@ it('lets the phone register again, without the old history', async () => {
   await client.post('/customers').send({ name: 'Алия', cityId: 'kazan' }).expect(201);
 
   expect((await client.get('/orders')).body.orders).toEqual([]);
+});
+
+it('does not affect another customer', async () => {
+  const { customer, order } = await createOrderInStatus(server, 'searching');
+
+  await deleteAccount(await createCustomer(server)).expect(204);
+
+  expect(await getOrder(customer, order)).toEqual(order);
 });

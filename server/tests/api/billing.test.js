@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createCustomer } from '../support/accounts.js';
+import { postStatus } from '../support/dispatch.js';
 import {
   advanceOrder,
   createOrder,
   createOrderInStatus,
   earnCredit,
   getOrder,
-  postStatus,
   setUpOrderServer,
 } from '../support/orders.js';
 

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
+import { postStatus } from '../support/dispatch.js';
 import {
   advanceOrder,
   createOrderInStatus,
   getOrder,
   postCancellation,
-  postStatus,
   setUpOrderServer,
 } from '../support/orders.js';
 

@@ -55,6 +55,12 @@ describe('PATCH /dispatch/cities/:id', () => {
     },
   );
 
+  it('leaves the other cities unchanged', async () => {
+    await updateCity('omsk', { suburbRadiusKm: 65 }).expect(200);
+
+    expect(await getCity('ufa')).toMatchObject({ suburbRadiusKm: 50 });
+  });
+
   it('returns 404 for an unknown city', async () => {
     const response = await updateCity('paris', { suburbRadiusKm: 10 });
 

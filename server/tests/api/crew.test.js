@@ -1,12 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { createCrew, createWorker, deleteCrew, putCrew, putWorker } from '../support/dispatch.js';
 import {
-  createCrew,
   createOrderInStatus,
-  createWorker,
-  deleteCrew,
   getOrder,
   postCancellation,
-  putCrew,
   setUpOrderServer,
 } from '../support/orders.js';
 
@@ -80,6 +77,23 @@ describe('assignment', () => {
 
     expect(body).toEqual(order);
   });
+
+  it('refuses the former crew of an ended order', async () => {
+    const { order } = await createOrderInStatus(server, 'completed');
+
+    const { body } = await putCrew(server, order, order.crewIds);
+
+    expect(body.code).toBe('invalid_status_transition');
+  });
+
+  it('keeps a crew reserved when another order ends', async () => {
+    const { order } = await createOrderInStatus(server, 'assigned');
+    await createOrderInStatus(server, 'cancelled');
+
+    const { body } = await assignToNewOrder(order.crewIds);
+
+    expect(body.code).toBe('worker_unavailable');
+  });
 });
 
 describe('a crew becomes available', () => {
@@ -124,11 +138,16 @@ it.each([
     const { customer, order } = await createOrderInStatus(server, status);
     const [driver] = order.crew;
 
-    await server.dispatchClient
-      .put(`/dispatch/workers/${driver.id}`)
-      .send({ ...driver, vehiclePlate: 'Е777КХ716' })
-      .expect(200);
+    await putWorker(server, { ...driver, vehiclePlate: 'Е777КХ716' }).expect(200);
 
     expect((await getOrder(customer, order)).crew[0].vehiclePlate).toBe(expectedPlate);
   },
 );
+
+it("keeps a worker's role for the rest of the order", async () => {
+  const { customer, order } = await createOrderInStatus(server, 'assigned');
+
+  await putWorker(server, { ...order.crew[0], role: 'mover' }).expect(200);
+
+  expect((await getOrder(customer, order)).crew[0].role).toBe('driver');
+});

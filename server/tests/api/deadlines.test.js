@@ -1,9 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { addTariffs, deleteCrew } from '../support/dispatch.js';
 import {
-  addTariffs,
   advanceOrder,
   createOrderInStatus,
-  deleteCrew,
   getOrder,
   setUpOrderServer,
 } from '../support/orders.js';

@@ -1,12 +1,7 @@
 import { expect, it } from 'vitest';
 import { dumpDatabase } from '../support/database.js';
-import {
-  createOrderInStatus,
-  getOrder,
-  postLocation,
-  postStatus,
-  setUpOrderServer,
-} from '../support/orders.js';
+import { postLocation, postStatus } from '../support/dispatch.js';
+import { createOrderInStatus, getOrder, setUpOrderServer } from '../support/orders.js';
 
 const server = setUpOrderServer();
 
@@ -57,6 +52,14 @@ it.each([
   await postLocation(server, order).expect(200);
 
   expect(await getDriverLocation(customer, order)).toMatchObject({ etaSeconds });
+});
+
+it('estimates no ETA from a point over a day away', async () => {
+  const { customer, order } = await createOrderInStatus(server, 'en_route');
+
+  await postLocation(server, order, { lat: 0, lon: 0 }).expect(200);
+
+  expect(await getDriverLocation(customer, order)).toMatchObject({ etaSeconds: null });
 });
 
 it('drops a point older than the stored one', async () => {

@@ -37,13 +37,27 @@ describe('an immediate order', () => {
     expect(body.promisedArrivalAt).toBe('2027-03-01T09:30:00.000Z');
   });
 
-  it('states its cost lines and the price of a further half hour', async () => {
+  it('states its cost lines', async () => {
     const { body } = await postFirstOrder({ expectedEstimateRub: 4000 });
 
     expect(body).toMatchObject({
       estimateRub: 4000,
       estimatedCost: { billableHours: 2, vehicleRub: 1800, moversRub: 2200, totalRub: 4000 },
-      extraHalfHourRub: 1000,
+    });
+  });
+
+  it('states the price of a further half hour', async () => {
+    const { body } = await postFirstOrder();
+
+    expect(body.extraHalfHourRub).toBe(1000);
+  });
+
+  it('is refused while another is active, naming that order', async () => {
+    const { customer, order } = await createOrderInStatus(server, 'in_progress');
+
+    expect(await postOrder(customer)).toMatchObject({
+      status: 409,
+      body: { code: 'active_order_exists', details: { orderId: order.id } },
     });
   });
 

@@ -1,16 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { deliverStatusPush } from '../../src/services/pushService.js';
 import { createCustomer } from '../support/accounts.js';
 import { dumpDatabase } from '../support/database.js';
+import { deleteCrew, postStatus } from '../support/dispatch.js';
 import { createFakePushGateway } from '../support/fakes.js';
-import {
-  createOrderInStatus,
-  deleteCrew,
-  postCancellation,
-  postStatus,
-  setUpOrderServer,
-} from '../support/orders.js';
+import { createOrderInStatus, postCancellation, setUpOrderServer } from '../support/orders.js';
 
 const server = setUpOrderServer({ pushGateway: createFakePushGateway() });
 
@@ -46,7 +42,7 @@ function overrideGateway(token, sendPush) {
   return vi
     .spyOn(server.pushGateway, 'sendPush')
     .mockImplementation(async (message) =>
-      message.token === token ? sendPush() : { isTokenInvalid: false },
+      message.token === token ? sendPush(message) : { isTokenInvalid: false },
     );
 }
 
@@ -80,6 +76,26 @@ describe('delivery', () => {
     await expect
       .poll(() => listMessages(token))
       .toMatchObject([{ body: 'Your crew cannot come. We are looking for another.' }]);
+  });
+
+  it('keeps the order of queued messages when the older one is slower to send', async () => {
+    const { order, token } = await createOrderWithDevice();
+    const backlog = Promise.withResolvers();
+    const deliveredStatuses = [];
+    overrideGateway(token, async ({ data: { status } }) => {
+      await backlog.promise;
+      await setTimeout(status === 'in_progress' ? 200 : 0);
+      deliveredStatuses.push(status);
+      return { isTokenInvalid: false };
+    });
+
+    for (const status of ['en_route', 'arrived', 'in_progress', 'completed']) {
+      await postStatus(server, order, status).expect(200);
+    }
+    backlog.resolve();
+
+    await expect.poll(() => deliveredStatuses).toHaveLength(4);
+    expect(deliveredStatuses).toEqual(['en_route', 'arrived', 'in_progress', 'completed']);
   });
 
   it('deletes a token that the gateway reports as invalid', async () => {

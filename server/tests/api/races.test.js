@@ -1,14 +1,15 @@
 import { describe, expect, it, vi } from 'vitest';
 import { runWithLockedOrder } from '../../src/services/order/orderQueries.js';
-import { countByOutcome, runConcurrently } from '../support/concurrency.js';
+import { countByOutcome, runConcurrently, suspendAtTable } from '../support/concurrency.js';
+import { createCrew, putCrew } from '../support/dispatch.js';
 import {
-  createCrew,
   createOrderInStatus,
   getOrder,
   postCancellation,
-  putCrew,
   setUpOrderServer,
 } from '../support/orders.js';
+import { openSocket } from '../support/sockets.js';
+import { WAIT_TIMEOUT_MS } from '../support/timeouts.js';
 
 const server = setUpOrderServer();
 
@@ -25,9 +26,10 @@ async function raceRequests(order, requests) {
   await runWithLockedOrder(server.db, order.id, async () => {
     for (const request of requests) {
       pendingResponses.push(Promise.resolve(request));
-      await vi.waitUntil(async () => (await countBlockedQueries()) === pendingResponses.length, {
-        timeout: 10_000,
-      });
+      await vi.waitUntil(
+        async () => (await countBlockedQueries()) === pendingResponses.length,
+        WAIT_TIMEOUT_MS,
+      );
     }
   });
   return Promise.all(pendingResponses);
@@ -108,4 +110,33 @@ it('assigns one crew to only one of five concurrent orders', async () => {
   );
 
   expect(countByOutcome(responses)).toEqual({ 200: 1, worker_unavailable: 4 });
+});
+
+describe('an account deletion', () => {
+  it.each([
+    { method: 'put', action: 'rating', body: { starCount: 4, comment: 'Поцарапали шкаф' } },
+    { method: 'post', action: 'tracking-link' },
+  ])('refuses a $action request that was waiting behind it', async ({ method, action, body }) => {
+    const { customer, order } = await createOrderInStatus(server, 'completed');
+
+    const responses = await raceRequests(order, [
+      customer.client.delete('/customers/me'),
+      customer.client[method](`/orders/${order.id}/${action}`).send(body),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([204, 404]);
+  });
+});
+
+it('closes a socket whose session signs out during the handshake', async () => {
+  const { customer, order } = await createOrderInStatus(server, 'searching');
+  const handshake = await suspendAtTable(server.database, 'assignments', () =>
+    openSocket(server, { token: customer.token, orderId: order.id }),
+  );
+
+  await customer.client.post('/auth/logout').expect(204);
+  await handshake.resume();
+
+  const connection = await handshake.outcome;
+  expect(await connection.closeCode).toBe(4401);
 });

@@ -2,7 +2,13 @@ import { expect, it } from 'vitest';
 import { createCustomer } from '../support/accounts.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { SCHEDULED_FOR_NOON } from '../support/fixtures.js';
-import { advanceOrder, createOrder, earnCredit, setUpOrderServer } from '../support/orders.js';
+import {
+  advanceOrder,
+  createOrder,
+  createOrderInStatus,
+  earnCredit,
+  setUpOrderServer,
+} from '../support/orders.js';
 
 const server = setUpOrderServer();
 
@@ -107,4 +113,22 @@ it('discounts only one of five concurrent orders with one credit', async () => {
   const orders = await runConcurrently(5, () => createOrder(customer, SCHEDULED_FOR_NOON));
 
   expect(orders.map((order) => order.discountRub).sort()).toEqual([0, 0, 0, 0, 400]);
+});
+
+it('leaves a credit pending when another customer completes an order', async () => {
+  const inviter = await createCustomer(server);
+  await createCustomer(server, { referralCode: inviter.referralCode });
+
+  await createOrderInStatus(server, 'completed');
+
+  expect((await getReferrals(inviter)).credits).toMatchObject([{ state: 'pending' }]);
+});
+
+it('consumes only one of two credits on completion', async () => {
+  const customer = await createCustomerWithCredit();
+  await earnCredit(server, customer);
+
+  await advanceOrder(server, await createOrder(customer), 'completed');
+
+  expect((await getReferrals(customer)).availableCreditCount).toBe(1);
 });

@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createCustomer } from '../support/accounts.js';
 import { countByOutcome, runConcurrently } from '../support/concurrency.js';
+import { addTariffs } from '../support/dispatch.js';
 import { SCHEDULED_FOR_NOON } from '../support/fixtures.js';
-import { addTariffs, postOrder, setUpOrderServer } from '../support/orders.js';
+import { postOrder, setUpOrderServer } from '../support/orders.js';
 
 const server = setUpOrderServer();
 

@@ -2,31 +2,19 @@ import { describe, expect, it, vi } from 'vitest';
 import { createCustomer, createPhoneNumber } from '../support/accounts.js';
 import { dumpDatabase } from '../support/database.js';
 import { countByOutcome, runConcurrently } from '../support/concurrency.js';
+import {
+  postCodeRequest,
+  postVerification,
+  postWrongCode,
+  requestCode,
+} from '../support/signInCodes.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
-function postCodeRequest(phoneE164, body) {
-  return server.publicClient.post('/auth/code').send({ phoneE164, ...body });
-}
-
-function postVerification({ phoneE164, code }) {
-  return server.publicClient.post('/auth/verify').send({ phoneE164, code });
-}
-
-async function requestCode(phoneE164 = createPhoneNumber(), body = {}) {
-  await postCodeRequest(phoneE164, body).expect(200);
-  const [code] = server.smsGateway.messages.at(-1).text.match(/\d{6}/);
-  return { phoneE164, code };
-}
-
-function postWrongCode({ phoneE164, code }) {
-  return postVerification({ phoneE164, code: code === '111111' ? '222222' : '111111' });
-}
-
 async function requestCodes(phoneE164, count) {
   for (let index = 0; index < count; index += 1) {
-    await requestCode(phoneE164);
+    await requestCode(server, phoneE164);
     server.clock.advance({ seconds: 60 });
   }
 }
@@ -37,7 +25,7 @@ function failNextSms() {
 
 describe('POST /auth/code', () => {
   it('sends an SMS with a six-digit code to the phone', async () => {
-    await postCodeRequest('+79051234567').expect(200, { resendAfterSeconds: 60 });
+    await postCodeRequest(server, '+79051234567').expect(200, { resendAfterSeconds: 60 });
 
     expect(server.smsGateway.messages.at(-1)).toEqual({
       phoneE164: '+79051234567',
@@ -48,7 +36,7 @@ describe('POST /auth/code', () => {
   it.each(['89051234567', '+74951234567', '+7905123456', '+12025550123'])(
     'refuses %s',
     async (phone) => {
-      const response = await postCodeRequest(phone);
+      const response = await postCodeRequest(server, phone);
 
       expect(response.body).toMatchObject({
         code: 'validation_failed',
@@ -58,10 +46,10 @@ describe('POST /auth/code', () => {
   );
 
   it('refuses a resend within 60 seconds, with the time left', async () => {
-    const { phoneE164 } = await requestCode();
+    const { phoneE164 } = await requestCode(server);
     server.clock.advance({ seconds: 59 });
 
-    const response = await postCodeRequest(phoneE164);
+    const response = await postCodeRequest(server, phoneE164);
 
     expect(response).toMatchObject({ status: 429, headers: { 'retry-after': '1' } });
   });
@@ -69,7 +57,7 @@ describe('POST /auth/code', () => {
   it('sends one SMS for concurrent requests', async () => {
     const phoneE164 = createPhoneNumber();
 
-    const responses = await runConcurrently(20, () => postCodeRequest(phoneE164));
+    const responses = await runConcurrently(20, () => postCodeRequest(server, phoneE164));
 
     expect(countByOutcome(responses)).toEqual({ 200: 1, rate_limited: 19 });
   });
@@ -78,14 +66,14 @@ describe('POST /auth/code', () => {
     const phoneE164 = createPhoneNumber();
     await requestCodes(phoneE164, 10);
 
-    const response = await postCodeRequest(phoneE164);
+    const response = await postCodeRequest(server, phoneE164);
 
     expect(response.body.code).toBe('rate_limited');
   });
 
   it('sends at most 100 codes an hour for one IP address', async () => {
     const responses = await runConcurrently(101, () =>
-      postCodeRequest(createPhoneNumber()).set('X-Forwarded-For', '203.0.113.7'),
+      postCodeRequest(server, createPhoneNumber()).set('X-Forwarded-For', '203.0.113.7'),
     );
 
     expect(countByOutcome(responses)).toEqual({ 200: 100, rate_limited: 1 });
@@ -94,7 +82,7 @@ describe('POST /auth/code', () => {
   it('reports a failed SMS', async () => {
     failNextSms();
 
-    const response = await postCodeRequest(createPhoneNumber());
+    const response = await postCodeRequest(server, createPhoneNumber());
 
     expect(response).toMatchObject({ status: 503, body: { code: 'sms_unavailable' } });
   });
@@ -103,26 +91,26 @@ describe('POST /auth/code', () => {
     const phoneE164 = createPhoneNumber();
     await requestCodes(phoneE164, 9);
     failNextSms();
-    await postCodeRequest(phoneE164).expect(503);
+    await postCodeRequest(server, phoneE164).expect(503);
 
-    const response = await postCodeRequest(phoneE164);
+    const response = await postCodeRequest(server, phoneE164);
 
     expect(response.status).toBe(200);
   });
 
   it('keeps the previous code valid when a resend fails', async () => {
-    const credentials = await requestCode();
+    const credentials = await requestCode(server);
     server.clock.advance({ seconds: 60 });
     failNextSms();
-    await postCodeRequest(credentials.phoneE164).expect(503);
+    await postCodeRequest(server, credentials.phoneE164).expect(503);
 
-    const response = await postVerification(credentials);
+    const response = await postVerification(server, credentials);
 
     expect(response.status).toBe(200);
   });
 
   it('stores neither the phone nor the code in plain text', async () => {
-    const { phoneE164, code } = await requestCode();
+    const { phoneE164, code } = await requestCode(server);
 
     expect(await dumpDatabase(server.db)).not.toMatch(
       new RegExp(`\\b(${phoneE164.slice(1)}|${code})\\b`),
@@ -132,7 +120,7 @@ describe('POST /auth/code', () => {
 
 describe('POST /auth/verify', () => {
   it('flags a phone without a customer as new', async () => {
-    const response = await postVerification(await requestCode());
+    const response = await postVerification(server, await requestCode(server));
 
     expect(response.body).toEqual({ token: expect.any(String), isNewUser: true });
   });
@@ -140,14 +128,16 @@ describe('POST /auth/verify', () => {
   it('does not flag a returning customer as new', async () => {
     const customer = await createCustomer(server);
 
-    const response = await postVerification(await requestCode(customer.phoneE164));
+    const response = await postVerification(server, await requestCode(server, customer.phoneE164));
 
     expect(response.body.isNewUser).toBe(false);
   });
 
   it('carries the consent version to the customer', async () => {
-    const credentials = await requestCode(createPhoneNumber(), { consentVersion: '2027-01' });
-    const { token } = (await postVerification(credentials)).body;
+    const credentials = await requestCode(server, createPhoneNumber(), {
+      consentVersion: '2027-01',
+    });
+    const { token } = (await postVerification(server, credentials)).body;
 
     const response = await server
       .createClient(token)
@@ -161,41 +151,44 @@ describe('POST /auth/verify', () => {
     { seconds: 299, expected: { status: 200 } },
     { seconds: 300, expected: { status: 400, body: { code: 'expired_code' } } },
   ])('returns $expected.status after $seconds seconds', async ({ seconds, expected }) => {
-    const credentials = await requestCode();
+    const credentials = await requestCode(server);
     server.clock.advance({ seconds });
 
-    expect(await postVerification(credentials)).toMatchObject(expected);
+    expect(await postVerification(server, credentials)).toMatchObject(expected);
   });
 
   it('accepts a code once, also for concurrent requests', async () => {
-    const credentials = await requestCode();
+    const credentials = await requestCode(server);
 
-    const responses = await runConcurrently(4, () => postVerification(credentials));
+    const responses = await runConcurrently(4, () => postVerification(server, credentials));
 
     expect(countByOutcome(responses)).toEqual({ 200: 1, expired_code: 3 });
   });
 
   it('compares only five of 30 parallel guesses', async () => {
-    const credentials = await requestCode();
+    const credentials = await requestCode(server);
 
-    const responses = await runConcurrently(30, () => postWrongCode(credentials));
+    const responses = await runConcurrently(30, () => postWrongCode(server, credentials));
 
     expect(countByOutcome(responses)).toEqual({ invalid_code: 5, too_many_attempts: 25 });
   });
 
   it('refuses the right code after five wrong ones', async () => {
-    const credentials = await requestCode();
-    await runConcurrently(5, () => postWrongCode(credentials));
+    const credentials = await requestCode(server);
+    await runConcurrently(5, () => postWrongCode(server, credentials));
 
-    expect(await postVerification(credentials)).toMatchObject({ status: 429 });
+    expect(await postVerification(server, credentials)).toMatchObject({ status: 429 });
   });
 
   it('gives a new code its own attempts', async () => {
-    const credentials = await requestCode();
-    await runConcurrently(5, () => postWrongCode(credentials));
+    const credentials = await requestCode(server);
+    await runConcurrently(5, () => postWrongCode(server, credentials));
     server.clock.advance({ seconds: 60 });
 
-    const response = await postVerification(await requestCode(credentials.phoneE164));
+    const response = await postVerification(
+      server,
+      await requestCode(server, credentials.phoneE164),
+    );
 
     expect(response.status).toBe(200);
   });

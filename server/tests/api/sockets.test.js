@@ -1,14 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createCustomer, signIn } from '../support/accounts.js';
 import { runConcurrently } from '../support/concurrency.js';
-import {
-  advanceOrder,
-  createOrderInStatus,
-  deleteCrew,
-  postLocation,
-  postStatus,
-  setUpOrderServer,
-} from '../support/orders.js';
+import { deleteCrew, postLocation, postStatus, putWorker } from '../support/dispatch.js';
+import { advanceOrder, createOrderInStatus, setUpOrderServer } from '../support/orders.js';
 import { openSocket } from '../support/sockets.js';
 
 const server = setUpOrderServer();
@@ -69,6 +63,15 @@ describe('events', () => {
     await deleteCrew(server, order).expect(200);
 
     expect(await connection.waitForEvents('crew')).toMatchObject([{ crew: [] }]);
+  });
+
+  it('report a change to a crew member', async () => {
+    const { order, connection } = await watchOrderInStatus('en_route');
+
+    await putWorker(server, { ...order.crew[0], vehiclePlate: 'Е777КХ716' }).expect(200);
+
+    const [{ crew }] = await connection.waitForEvents('crew');
+    expect(crew[0].vehiclePlate).toBe('Е777КХ716');
   });
 
   it('report a position', async () => {

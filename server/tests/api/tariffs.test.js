@@ -1,10 +1,11 @@
 import { expect, it } from 'vitest';
-import { signIn } from '../support/accounts.js';
-import { TARIFFS_BY_CLASS } from '../support/fixtures.js';
+import { createCustomer, signIn } from '../support/accounts.js';
+import { addTariffs } from '../support/dispatch.js';
+import { REMOTE_ADDRESS, TARIFFS_BY_CLASS } from '../support/fixtures.js';
 import {
-  addTariffs,
   advanceOrder,
   createOrderInStatus,
+  postOrder,
   setUpOrderServer,
 } from '../support/orders.js';
 
@@ -73,4 +74,17 @@ it('bills an order by the tariff in force at its creation', async () => {
   const completedOrder = await advanceOrder(server, order, 'completed');
 
   expect(completedOrder.finalCost.vehicleRub).toBe(2250);
+});
+
+it('refuses an order for a class that has no tariff in the city', async () => {
+  await postMediumTariffs({ cityId: 'naberezhnye-chelny' }).expect(201);
+
+  const response = await postOrder(await createCustomer(server), {
+    cityId: 'naberezhnye-chelny',
+    pickup: REMOTE_ADDRESS,
+    dropoffs: [{ ...REMOTE_ADDRESS, lat: 55.7 }],
+    vehicleClass: 'large',
+  });
+
+  expect(response.body.code).toBe('tariff_unavailable');
 });

@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { postLocation, postStatus } from '../support/dispatch.js';
 import { PICKUP } from '../support/fixtures.js';
-import {
-  createOrderInStatus,
-  postLocation,
-  postStatus,
-  setUpOrderServer,
-} from '../support/orders.js';
+import { createOrderInStatus, setUpOrderServer } from '../support/orders.js';
 
 const server = setUpOrderServer();
 
@@ -46,6 +42,15 @@ describe('the link', () => {
     server.clock.advance({ minutes });
 
     expect(await getPage(url)).toMatchObject({ status, text: expect.stringContaining(title) });
+  });
+
+  it('stays valid an hour after another order ends', async () => {
+    const { url } = await shareOrderInStatus('in_progress');
+    await createOrderInStatus(server, 'cancelled');
+
+    server.clock.advance({ minutes: 60 });
+
+    expect(await getPage(url)).toMatchObject({ status: 200 });
   });
 
   it('is refused an hour after the order ends', async () => {
@@ -90,6 +95,14 @@ describe('the page', () => {
       expect((await getPage(url)).text).toContain(expectedText);
     },
   );
+
+  it('shows the status when the position has no ETA', async () => {
+    const { order, url } = await shareOrderInStatus('en_route');
+
+    await postLocation(server, order, { lat: 0, lon: 0 }).expect(200);
+
+    expect((await getPage(url)).text).toContain('Бригада в пути');
+  });
 
   it.each([
     ['en-GB,en;q=0.9,ru;q=0.5', 'Looking for a van'],

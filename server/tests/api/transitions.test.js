@@ -1,15 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { orderStatusChanges } from '../../src/models/order.js';
-import {
-  advanceOrder,
-  createCrew,
-  createOrderInStatus,
-  deleteCrew,
-  postStatus,
-  putCrew,
-  setUpOrderServer,
-} from '../support/orders.js';
+import { createCrew, deleteCrew, postStatus, putCrew } from '../support/dispatch.js';
+import { advanceOrder, createOrderInStatus, setUpOrderServer } from '../support/orders.js';
 
 const server = setUpOrderServer();
 
@@ -74,6 +67,12 @@ it.each(['assigned', 'en_route'])(
     });
   },
 );
+
+it('changes nothing on a withdrawal in status searching', async () => {
+  const { order } = await createOrderInStatus(server, 'searching');
+
+  expect(await deleteCrew(server, order)).toMatchObject({ status: 200, body: order });
+});
 
 it.each(listStatusesExcept('searching', 'assigned', 'en_route'))(
   'refuses a withdrawal in status %s',

@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { findFreePorts, startProcess } from '../faults/childProcess.js';
+import { findFreePorts, startProcess } from '../support/childProcess.js';
 
 // Paths in Debian's packages `kannel` and `kannel-extras`.
 const BEARERBOX_PATH = '/usr/sbin/bearerbox';
@@ -11,7 +11,7 @@ const FAKESMSC_PATH = '/usr/lib/kannel/test/fakesmsc';
 
 /**
  * Runs bearerbox and smsbox on loopback until the current test ends.
- * @returns {Promise<{ sendSmsUrl: string, connectSmsCentre: () => Promise<import('../faults/childProcess.js').ChildProcess> }>}
+ * @returns {Promise<{ sendSmsUrl: string, connectSmsCentre: () => Promise<import('../support/childProcess.js').ChildProcess> }>}
  */
 export async function startKannel() {
   const [adminPort, smsboxPort, smscPort, sendSmsPort] = await findFreePorts(4);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import polyline from '@mapbox/polyline';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createValhallaEngine } from '../../src/gateways/valhallaEngine.js';
-import { startHttpStub } from '../gateways/httpStub.js';
+import { startHttpStub } from '../support/httpStub.js';
 import { buildValhallaActor, createRouteHandler } from './valhallaService.js';
 
 const MAP_PATH = join(import.meta.dirname, 'fixtures/roads.opl');

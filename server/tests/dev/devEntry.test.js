@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { describe, expect, it } from 'vitest';
-import { findFreePorts, startProcess } from '../faults/childProcess.js';
+import { findFreePorts, startProcess } from '../support/childProcess.js';
 import { setUpOrderServer } from '../support/orders.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../dev/index.js', import.meta.url));

@@ -3,14 +3,9 @@ import { createApiClient } from '../../dev/apiClient.js';
 import { createDispatchSimulator } from '../../dev/simulator/dispatchSimulator.js';
 import { calculateDistanceMeters } from '../../src/domain/serviceArea.js';
 import { createCustomer } from '../support/accounts.js';
+import { postStatus } from '../support/dispatch.js';
 import { SCHEDULED_FOR_NOON } from '../support/fixtures.js';
-import {
-  createOrder,
-  getOrder,
-  postCancellation,
-  postStatus,
-  setUpOrderServer,
-} from '../support/orders.js';
+import { createOrder, getOrder, postCancellation, setUpOrderServer } from '../support/orders.js';
 import { TEST_ENV } from '../support/testEnv.js';
 
 const server = setUpOrderServer();

@@ -37,17 +37,15 @@ describe('estimateHours', () => {
 });
 
 describe('calculateCost', () => {
-  it('rounds each line to whole rubles, and the discount down', () => {
-    const tariff = { hourlyRateRub: 999, minHours: 1, moverHourlyRub: 553, suburbPerKmRub: 30 };
+  const tariff = { hourlyRateRub: 999, minHours: 1, moverHourlyRub: 553, suburbPerKmRub: 30 };
+  const oddRateTerms = { tariff, moverCount: 1, suburbKm: 0, discountPercent: 10 };
 
-    const cost = calculateCost({ tariff, moverCount: 1, suburbKm: 0, discountPercent: 10 }, 1.5);
+  it('rounds each line to whole rubles', () => {
+    expect(calculateCost(oddRateTerms, 1.5)).toMatchObject({ vehicleRub: 1499, moversRub: 830 });
+  });
 
-    expect(cost).toMatchObject({
-      vehicleRub: 1499,
-      moversRub: 830,
-      discountRub: 232,
-      totalRub: 2097,
-    });
+  it('rounds the discount down', () => {
+    expect(calculateCost(oddRateTerms, 1.5)).toMatchObject({ discountRub: 232, totalRub: 2097 });
   });
 
   it('has lines that add up to the total', async () => {

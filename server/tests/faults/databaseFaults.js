@@ -1,7 +1,6 @@
-import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
+import { suspendAtTable } from '../support/concurrency.js';
 import { runAdminQuery } from '../support/database.js';
-import { POLL_OPTIONS } from './polling.js';
 
 /**
  * Drops every connection to one test database, and refuses new ones.
@@ -17,32 +16,16 @@ export async function startOutage({ name }) {
 
   onTestFinished(end);
   await runAdminQuery(`alter database ${name} allow_connections false`);
-  await expect.poll(terminateConnections, POLL_OPTIONS).toEqual([]);
+  await expect.poll(terminateConnections).toEqual([]);
   return { end };
 }
 
 /**
- * Suspends an order creation inside its transaction, after the order row is inserted, by locking
- * the status history.
+ * Suspends an order creation inside its transaction, after the order row is inserted.
  * @param {{ url: string }} database
  * @param {import('supertest').Test} orderRequest Not sent yet.
- * @returns {Promise<{ outcome: Promise<object>, resume: () => Promise<void> }>} `outcome` resolves
- *   to the response or the network error.
+ * @returns {ReturnType<typeof suspendAtTable>}
  */
-export async function suspendOrderCreation({ url }, orderRequest) {
-  const client = new pg.Client(url);
-  // An outage terminates this connection too.
-  client.on('error', () => {});
-  await client.connect();
-  const resume = () => client.end();
-  onTestFinished(resume);
-  await client.query('begin; lock table order_status_changes');
-
-  const outcome = orderRequest.catch((error) => error);
-  const findBlockedLocks = () =>
-    client.query(
-      'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
-    );
-  await expect.poll(findBlockedLocks, POLL_OPTIONS).toMatchObject({ rowCount: 1 });
-  return { outcome, resume };
+export function suspendOrderCreation(database, orderRequest) {
+  return suspendAtTable(database, 'order_status_changes', () => orderRequest);
 }

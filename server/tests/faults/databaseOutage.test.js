@@ -10,8 +10,8 @@ import {
   setUpOrderServer,
 } from '../support/orders.js';
 import { openSocket } from '../support/sockets.js';
+import { WAIT_TIMEOUT_MS } from '../support/timeouts.js';
 import { startOutage, suspendOrderCreation } from './databaseFaults.js';
-import { POLL_OPTIONS } from './polling.js';
 
 const server = setUpOrderServer({ pushGateway: createFakePushGateway() });
 
@@ -20,10 +20,13 @@ function subscribeWithRetry(customer, order) {
   return vi.waitFor(async () => {
     const subscription = await openSocket(server, { token: customer.token, orderId: order.id });
     const { socket, events } = subscription;
-    await vi.waitUntil(() => events.length > 0 || socket.readyState !== socket.OPEN, POLL_OPTIONS);
+    await vi.waitUntil(
+      () => events.length > 0 || socket.readyState !== socket.OPEN,
+      WAIT_TIMEOUT_MS,
+    );
     expect(events).not.toEqual([]);
     return subscription;
-  }, POLL_OPTIONS);
+  }, WAIT_TIMEOUT_MS);
 }
 
 describe('during a database outage', () => {
@@ -110,9 +113,7 @@ describe('after a database outage', () => {
 
     await advanceOrder(server, order, 'assigned');
 
-    await expect
-      .poll(() => server.pushGateway.messages, POLL_OPTIONS)
-      .toMatchObject([{ token: 'a1b2' }]);
+    await expect.poll(() => server.pushGateway.messages).toMatchObject([{ token: 'a1b2' }]);
   });
 
   it('processes a deadline that passed meanwhile', async () => {

@@ -3,17 +3,16 @@ import supertest from 'supertest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { systemClock } from '../../src/clock.js';
 import { createCustomer } from '../support/accounts.js';
+import { startProcess } from '../support/childProcess.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { TARIFFS_BY_CLASS } from '../support/fixtures.js';
 import { createOrderInStatus, postOrder } from '../support/orders.js';
 import { openSocket } from '../support/sockets.js';
 import { TEST_ENV } from '../support/testEnv.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { startProcess } from './childProcess.js';
 import { suspendOrderCreation } from './databaseFaults.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../src/index.js', import.meta.url));
-const TEST_OPTIONS = { timeout: 90_000 };
 
 // This instance outlives the production entry's process, and shares its database and its clock.
 const server = setUpTestServer({ clock: { ...systemClock, reset() {} } });
@@ -53,7 +52,7 @@ async function killDuringConcurrentOrders() {
   return Promise.all(submissions);
 }
 
-describe('SIGKILL during order creation', TEST_OPTIONS, () => {
+describe('SIGKILL during order creation', () => {
   it('loses no acknowledged order', async () => {
     const submissions = await killDuringConcurrentOrders();
 
@@ -89,7 +88,7 @@ describe('SIGKILL during order creation', TEST_OPTIONS, () => {
   });
 });
 
-describe('SIGTERM', TEST_OPTIONS, () => {
+describe('SIGTERM', () => {
   it('finishes a request in progress before exiting', async () => {
     const customer = await createCustomer(server);
     const entry = await startProductionEntry();

@@ -13,7 +13,7 @@ async function silenceConnections(pool) {
   }
 }
 
-it('replaces database connections that stop responding', { timeout: 90_000 }, async () => {
+it('replaces database connections that stop responding', async () => {
   const pool = server.db.$client;
   const getHealthStatus = async () => (await server.publicClient.get('/health')).status;
   await silenceConnections(pool);

@@ -3,16 +3,11 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { orderStatusChanges } from '../../src/models/order.js';
 import { createCustomer, createPhoneNumber } from '../support/accounts.js';
 import { countByOutcome, runConcurrently } from '../support/concurrency.js';
-import {
-  createOrderInStatus,
-  postLocation,
-  postOrder,
-  postStatus,
-  setUpOrderServer,
-} from '../support/orders.js';
+import { postLocation, postStatus } from '../support/dispatch.js';
+import { createOrderInStatus, postOrder, setUpOrderServer } from '../support/orders.js';
+import { postCodeRequest, postWrongCode, requestCode } from '../support/signInCodes.js';
 import { openSocket } from '../support/sockets.js';
 import { startTestServer } from '../support/testServer.js';
-import { POLL_OPTIONS } from './polling.js';
 
 const first = setUpOrderServer();
 let second;
@@ -30,10 +25,6 @@ async function subscribeOnSecondInstance(status) {
   return { customer, order, subscription };
 }
 
-function postCodeRequest(instance, phoneE164) {
-  return instance.publicClient.post('/auth/code').send({ phoneE164 });
-}
-
 describe('a socket on another instance', () => {
   it('receives a status', async () => {
     const { order, subscription } = await subscribeOnSecondInstance('assigned');
@@ -41,7 +32,7 @@ describe('a socket on another instance', () => {
     await postStatus(first, order, 'en_route').expect(200);
 
     await expect
-      .poll(() => subscription.events, POLL_OPTIONS)
+      .poll(() => subscription.events)
       .toContainEqual(expect.objectContaining({ status: 'en_route' }));
   });
 
@@ -110,14 +101,10 @@ describe('two instances', () => {
   });
 
   it('compare only five of 40 parallel guesses of a code', async () => {
-    const phoneE164 = createPhoneNumber();
-    await postCodeRequest(first, phoneE164).expect(200);
-    const wrongCode = first.smsGateway.messages.at(-1).text.includes('111111')
-      ? '222222'
-      : '111111';
+    const credentials = await requestCode(first);
 
     const responses = await runConcurrently(40, (index) =>
-      instances[index % 2].publicClient.post('/auth/verify').send({ phoneE164, code: wrongCode }),
+      postWrongCode(instances[index % 2], credentials),
     );
 
     expect(countByOutcome(responses)).toEqual({ invalid_code: 5, too_many_attempts: 35 });

@@ -2,18 +2,17 @@ import { describe, expect, it, vi } from 'vitest';
 import { createGorushGateway } from '../../src/gateways/gorushGateway.js';
 import { createKannelGateway } from '../../src/gateways/kannelGateway.js';
 import { createValhallaEngine } from '../../src/gateways/valhallaEngine.js';
-import { startUnresponsiveStub } from '../gateways/httpStub.js';
 import { createCustomer, createPhoneNumber } from '../support/accounts.js';
 import { countByOutcome, runConcurrently } from '../support/concurrency.js';
+import { postStatus } from '../support/dispatch.js';
 import { createFakePushGateway } from '../support/fakes.js';
+import { startUnresponsiveStub } from '../support/httpStub.js';
 import {
   advanceOrder,
   createOrderInStatus,
   postOrder,
-  postStatus,
   setUpOrderServer,
 } from '../support/orders.js';
-import { POLL_OPTIONS } from './polling.js';
 
 const SHORT_TIMEOUT_MS = 100;
 // Longer than the test's timeout: a request that waited for the gateway would fail the test.
@@ -72,7 +71,7 @@ describe('an unresponsive push gateway', () => {
       LONG_TIMEOUT_MS,
     );
     await advanceOrder(server, order, 'in_progress');
-    await expect.poll(() => stub.requests.length, POLL_OPTIONS).toBeGreaterThan(0);
+    await expect.poll(() => stub.requests.length).toBeGreaterThan(0);
 
     const response = await postStatus(server, order, 'completed');
 

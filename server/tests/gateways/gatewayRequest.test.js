@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { appendUrlPath, sendGatewayRequest } from '../../src/gateways/gatewayRequest.js';
-import { startHttpStub, startUnresponsiveStub } from './httpStub.js';
+import { startHttpStub, startUnresponsiveStub } from '../support/httpStub.js';
 
 function sendRequest(url, timeoutMs = 10_000) {
   return sendGatewayRequest({ gatewayName: 'Stub', url: new URL(url), timeoutMs });

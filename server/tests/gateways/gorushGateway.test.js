@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createGorushGateway } from '../../src/gateways/gorushGateway.js';
-import { startHttpStub, startUnresponsiveStub } from './httpStub.js';
+import { startHttpStub, startUnresponsiveStub } from '../support/httpStub.js';
 
 const MESSAGE = {
   token: 'a1b2c3d4',

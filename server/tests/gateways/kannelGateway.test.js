@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createKannelGateway } from '../../src/gateways/kannelGateway.js';
-import { startHttpStub, startUnresponsiveStub } from './httpStub.js';
+import { startHttpStub, startUnresponsiveStub } from '../support/httpStub.js';
 
 const MESSAGE = { phoneE164: '+79171234567', text: 'Код 482915 & 100%' };
 

@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { describe, expect, it } from 'vitest';
 import { createValhallaEngine } from '../../src/gateways/valhallaEngine.js';
-import { startHttpStub, startUnresponsiveStub } from './httpStub.js';
+import { startHttpStub, startUnresponsiveStub } from '../support/httpStub.js';
 
 const PICKUP = [55.79, 49.12];
 const FIRST_DROPOFF = [55.8, 49.11];

@@ -1,4 +1,5 @@
 import { createCustomer, createPhoneNumber, signIn } from '../support/accounts.js';
+import { createCrew } from '../support/dispatch.js';
 import {
   DROPOFF,
   ORDER_REQUEST,
@@ -6,7 +7,8 @@ import {
   SCHEDULED_FOR_NOON,
   TARIFFS_BY_CLASS,
 } from '../support/fixtures.js';
-import { createCrew, createOrderInStatus } from '../support/orders.js';
+import { createOrderInStatus } from '../support/orders.js';
+import { requestCode } from '../support/signInCodes.js';
 import { TEST_ENV } from '../support/testEnv.js';
 
 /** @import { TestServer } from '../support/testServer.js' */
@@ -42,12 +44,7 @@ const REQUEST_FACTORIES = {
   'GET /config': () => ({}),
   'GET /cities': () => ({}),
   'POST /auth/code': () => ({ body: { phoneE164: createPhoneNumber() } }),
-  'POST /auth/verify': async (server) => {
-    const phoneE164 = createPhoneNumber();
-    await server.publicClient.post('/auth/code').send({ phoneE164 }).expect(200);
-    const [code] = server.smsGateway.messages.at(-1).text.match(/\d{6}/);
-    return { body: { phoneE164, code } };
-  },
+  'POST /auth/verify': async (server) => ({ body: await requestCode(server) }),
   'POST /auth/logout': defineCustomerRequest(),
   'POST /customers': async (server) => {
     const { token } = await signIn(server);

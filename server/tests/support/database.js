@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import pg from 'pg';
+import { runStatement } from '../../dev/devDatabase.js';
 import { DEFAULT_DATABASE_URL } from '../../dev/settings.js';
 
 function buildDatabaseUrl(databaseName) {
@@ -14,14 +14,8 @@ function buildDatabaseUrl(databaseName) {
  * @param {unknown[]} [values]
  * @returns {Promise<object[]>}
  */
-export async function runAdminQuery(statement, values) {
-  const client = new pg.Client(buildDatabaseUrl('postgres'));
-  await client.connect();
-  try {
-    return (await client.query(statement, values)).rows;
-  } finally {
-    await client.end();
-  }
+export function runAdminQuery(statement, values) {
+  return runStatement(buildDatabaseUrl('postgres'), statement, values);
 }
 
 /**

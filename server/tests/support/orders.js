@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { beforeAll } from 'vitest';
 import { createCustomer } from './accounts.js';
-import { ORDER_REQUEST, SCHEDULED_FOR_NOON, TARIFFS_BY_CLASS } from './fixtures.js';
+import { addTariffs, createCrew, postStatus, putCrew } from './dispatch.js';
+import { ORDER_REQUEST, SCHEDULED_FOR_NOON } from './fixtures.js';
 import { setUpTestServer } from './testServer.js';
 
 /** @import { Test } from 'supertest' */
@@ -9,17 +9,6 @@ import { setUpTestServer } from './testServer.js';
 /** @import { TestServer } from './testServer.js' */
 
 const STATUSES_AFTER_ASSIGNMENT = ['en_route', 'arrived', 'in_progress', 'completed'];
-
-/**
- * Gives a city the three regional tariffs.
- * @param {TestServer} server
- * @param {string} [cityId]
- * @returns {Promise<void>}
- */
-export async function addTariffs(server, cityId = 'kazan') {
-  const tariffs = Object.values(TARIFFS_BY_CLASS).map((tariff) => ({ ...tariff, cityId }));
-  await server.dispatchClient.post('/dispatch/tariffs').send({ tariffs }).expect(201);
-}
 
 /**
  * As `setUpTestServer`, with tariffs in Kazan.
@@ -71,100 +60,6 @@ export async function getOrder(customer, order) {
  */
 export function postCancellation(customer, order, body) {
   return customer.client.post(`/orders/${order.id}/cancel`).send(body);
-}
-
-/**
- * Creates a worker, by default a vetted mover, and returns it.
- * @param {TestServer} server
- * @param {object} [overrides]
- * @returns {Promise<object>}
- */
-export async function createWorker(server, overrides) {
-  const response = await server.dispatchClient
-    .put(`/dispatch/workers/${randomUUID()}`)
-    .send({
-      role: 'mover',
-      displayName: 'Ильдар',
-      vetted: true,
-      phoneE164: '+79270001122',
-      ...overrides,
-    })
-    .expect(200);
-  return response.body;
-}
-
-/**
- * Creates a driver and `moverCount` movers, and returns their ids, the driver's first.
- * @param {TestServer} server
- * @param {number} [moverCount]
- * @returns {Promise<string[]>}
- */
-export async function createCrew(server, moverCount = 2) {
-  const workers = await Promise.all([
-    createWorker(server, {
-      role: 'driver',
-      displayName: 'Рустам',
-      vehiclePlate: 'А482ВК116',
-      vehicleModel: 'ГАЗель Next',
-    }),
-    ...Array.from({ length: moverCount }, () => createWorker(server)),
-  ]);
-  return workers.map((worker) => worker.id);
-}
-
-/**
- * Returns the supertest request that assigns the workers.
- * @param {TestServer} server
- * @param {object} order
- * @param {string[]} workerIds
- * @returns {Test}
- */
-export function putCrew(server, order, workerIds) {
-  return server.dispatchClient.put(`/dispatch/orders/${order.id}/crew`).send({ workerIds });
-}
-
-/**
- * Returns the supertest request that withdraws the crew.
- * @param {TestServer} server
- * @param {object} order
- * @returns {Test}
- */
-export function deleteCrew(server, order) {
-  return server.dispatchClient.delete(`/dispatch/orders/${order.id}/crew`);
-}
-
-/**
- * Returns the supertest request that reports a status. A completion bills 2.5 hours by default.
- * @param {TestServer} server
- * @param {object} order
- * @param {string} status
- * @param {object} [overrides]
- * @returns {Test}
- */
-export function postStatus(server, order, status, overrides) {
-  return server.dispatchClient
-    .post(`/dispatch/orders/${order.id}/status`)
-    .send({ status, billedHours: 2.5, ...overrides });
-}
-
-/**
- * Returns the supertest request that reports the driver's position, 1.1 km north of the pickup.
- * @param {TestServer} server
- * @param {object} order
- * @param {object} [overrides]
- * @returns {Test}
- */
-export function postLocation(server, order, overrides) {
-  const location = {
-    workerId: order.crewIds[0],
-    orderId: order.id,
-    lat: 55.8038,
-    lon: 49.1277,
-    heading: 180,
-    recordedAt: server.clock.getCurrentTime(),
-    ...overrides,
-  };
-  return server.dispatchClient.post('/dispatch/locations').send({ locations: [location] });
 }
 
 /**

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { WAIT_TIMEOUT_MS } from './timeouts.js';
 
 /**
  * Opens `/ws` for the rest of the test. `events` collects its messages, and `closeCode` resolves
@@ -23,7 +24,7 @@ export async function openSocket(server, { token, orderId }) {
       const matchingEvents = events.filter((event) => event.type === type);
       return matchingEvents.length >= count && matchingEvents;
     };
-    return vi.waitUntil(findEvents, { timeout: 10_000, interval: 10 });
+    return vi.waitUntil(findEvents, { timeout: WAIT_TIMEOUT_MS, interval: 10 });
   }
 
   return { socket, events, closeCode, waitForEvents };

@@ -83,9 +83,11 @@ export function setUpTestServer(options) {
     server.database = await createMigratedDatabase();
     Object.assign(server, await startTestServer({ databaseUrl: server.database.url, ...options }));
   });
-  afterEach(() => {
+  afterEach(async () => {
     vi.restoreAllMocks();
     server.clock.reset();
+    // Waits for a run in progress, which would apply the advanced time to the next test's orders.
+    await server.processDeadlines();
     server.assertValidResponses();
   });
   afterAll(async () => {

@@ -2,8 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { onTestFinished, vi } from 'vitest';
-
-const OUTPUT_TIMEOUT_MS = 60_000;
+import { WAIT_TIMEOUT_MS } from './timeouts.js';
 
 /**
  * @typedef {object} ChildProcess
@@ -34,7 +33,7 @@ export async function startProcess(command, args, options) {
       const match = output.match(pattern);
       if (!match) throw new Error(`${command} did not print ${pattern}. Output:\n${output}`);
       return match;
-    }, OUTPUT_TIMEOUT_MS);
+    }, WAIT_TIMEOUT_MS);
   }
 
   function stop(signal = 'SIGKILL') {

@@ -90,7 +90,7 @@ describe('GET /geocode', () => {
   );
 
   it("lists a village's streets for its bare name", async () => {
-    expect(await getSuggestionTexts(server, 'салмачи')).toEqual(['Казань, Салмачи, улица Мира']);
+    expect(await getSuggestionTexts(server, 'салмачи')).toEqual(['Салмачи, улица Мира']);
   });
 
   it('reads coordinates as a point', async () => {

@@ -26,8 +26,7 @@ const COORDINATE_DIGIT_COUNT = 5;
 export function describeAddress(city, { name, locality, label, lat, lon }) {
   const title = label ? `${name}, ${label}` : name;
   // A house with no street has its locality's name as the street: «Усады, 5».
-  const prefixes =
-    locality === city.name ? [] : locality.split(', ').filter((part) => part && part !== name);
+  const prefixes = locality.split(', ').filter((part) => !['', city.name, name].includes(part));
   const text = [...prefixes, title].join(', ');
   const kind = label ? 'house' : 'street';
   return { text, title, locality, kind, lat, lon, ...classifyPoint(city, { lat, lon }) };

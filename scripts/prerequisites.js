@@ -7,7 +7,7 @@ import { CHROMIUM_LAUNCH_OPTIONS } from './chromium.js';
 import { ROOT_DIRECTORY } from './environment.js';
 import { DATABASE_URL, queryMaintenanceDatabase } from './postgres.js';
 
-const MIN_NODE_MAJOR_VERSION = 24;
+const MIN_NODE_VERSION = '24.9';
 const MIN_PORT = 1024;
 const MAX_PORT = 65_535;
 const DATABASE_URL_FORMAT = 'postgres://USER:PASSWORD@HOST:PORT/kuzovok';
@@ -19,9 +19,9 @@ function exitWithMessage(message) {
 
 /** Requires a supported Node version. */
 export function checkNodeVersion() {
-  if (Number.parseInt(process.versions.node, 10) < MIN_NODE_MAJOR_VERSION) {
+  if (process.versions.node.localeCompare(MIN_NODE_VERSION, 'en', { numeric: true }) < 0) {
     exitWithMessage(
-      `Node ${process.versions.node} is too old: use Node ${MIN_NODE_MAJOR_VERSION} or newer.`,
+      `Node ${process.versions.node} is too old: use Node ${MIN_NODE_VERSION} or newer.`,
     );
   }
 }

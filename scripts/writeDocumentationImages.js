@@ -8,7 +8,7 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs', 'images');
 
 await writeScreenshotSheet({
   fileNames: [
-    'light/home-priced.png',
+    'light/home-discount.png',
     'light/cargo-recommendation.png',
     'dark/active-order-en-route.png',
     'light/order-details-completed.png',

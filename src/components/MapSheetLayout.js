@@ -53,6 +53,7 @@ export default function MapSheetLayout({
   const minSheetPosition = Math.max(minMapHeight, MIN_SHEET_POSITION);
   const maxSheetHeight = Math.max(sheetAreaHeight - minSheetPosition, 2 * COLLAPSED_HEIGHT);
   const expandedHeight = Math.min(contentHeight + SHEET_HANDLE_HEIGHT, maxSheetHeight);
+  const isContentCutOff = isCollapsed || contentHeight + SHEET_HANDLE_HEIGHT > maxSheetHeight;
   const top = insets.top + TOP_BAR_HEIGHT;
   const bottom = (isCollapsed ? COLLAPSED_HEIGHT : expandedHeight) + footerHeight;
   const mapPadding = useMemo(() => ({ top, bottom }), [top, bottom]);
@@ -71,7 +72,10 @@ export default function MapSheetLayout({
           onChange={(index) => setIsCollapsed(index !== EXPANDED_INDEX)}
         >
           <BottomSheetScrollView>
-            <View style={styles.content} onLayout={(event) => setContentHeight(getHeight(event))}>
+            <View
+              style={[styles.content, !footer && styles.contentWithoutFooter]}
+              onLayout={(event) => setContentHeight(getHeight(event))}
+            >
               {children}
             </View>
           </BottomSheetScrollView>
@@ -81,7 +85,9 @@ export default function MapSheetLayout({
         style={[styles.footerArea, { paddingBottom: bottomInset }]}
         onLayout={(event) => setFooterHeight(getHeight(event))}
       >
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, isContentCutOff && styles.footerEdge]}>{footer}</View>
+        )}
       </View>
     </View>
   );
@@ -110,13 +116,16 @@ const createStyles = (colors) =>
       minHeight: COLLAPSED_HEIGHT - SHEET_HANDLE_HEIGHT + 1,
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
-      paddingBottom: spacing.xs,
     },
+    contentWithoutFooter: { paddingBottom: spacing.xs },
     footerArea: { backgroundColor: colors.surface },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
-      paddingTop: spacing.xs,
+      paddingTop: spacing.sm,
       paddingBottom: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.surface,
     },
+    footerEdge: { borderTopColor: colors.border },
   });

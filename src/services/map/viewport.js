@@ -7,7 +7,7 @@ const MAX_FIT_ZOOM = 15;
 // Room for the labels of pins and workers, which stand above their points.
 const MARGIN = { top: 68, bottom: 40, side: 76 };
 // In a low strip of map the full margin would leave so little room that the pins overlap.
-const COMPACT_MARGIN = { top: 48, bottom: 20, side: 76 };
+const COMPACT_MARGIN = { top: 48, bottom: 32, side: 76 };
 const MAX_COMPACT_HEIGHT = 220;
 const MIN_FIT_SIZE = 40;
 

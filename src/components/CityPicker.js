@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Modal, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { filterCities } from '../domain/citySearch';
 import { useCities } from '../hooks/useReferenceData';
@@ -11,6 +11,7 @@ import EmptyState from './EmptyState';
 import { playSelectionHaptic } from './haptics';
 import Icon from './Icon';
 import ListRow from './ListRow';
+import ModalWindow from './ModalWindow';
 import Screen from './Screen';
 import SearchField from './SearchField';
 
@@ -26,18 +27,17 @@ import SearchField from './SearchField';
 export default function CityPicker({ isVisible, ...listProps }) {
   const { t } = useTranslation();
   return (
-    <Modal
-      visible={isVisible}
-      onRequestClose={listProps.onClose}
-      aria-label={t('cityPicker.title')}
+    <ModalWindow
+      isVisible={isVisible}
+      onClose={listProps.onClose}
+      label={t('cityPicker.title')}
       animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
+      transparent={false}
     >
       <Screen title={t('cityPicker.title')} onBack={listProps.onClose} background="surface">
         <CityList {...listProps} />
       </Screen>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,7 +1,8 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useStyles } from '../theme';
 import IconCircle from './IconCircle';
+import ModalWindow from './ModalWindow';
 import Text from './Text';
 
 /**
@@ -19,15 +20,7 @@ import Text from './Text';
 export default function Dialog({ isVisible, onClose, icon, tone, title, message, children }) {
   const styles = useStyles(createStyles);
   return (
-    <Modal
-      visible={isVisible}
-      onRequestClose={onClose}
-      aria-label={title}
-      animationType="fade"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <ModalWindow isVisible={isVisible} onClose={onClose} label={title}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content} bounces={false}>
         <View style={styles.dialog} onAccessibilityEscape={onClose}>
           <IconCircle name={icon} tone={tone} size={56} />
@@ -40,7 +33,7 @@ export default function Dialog({ isVisible, onClose, icon, tone, title, message,
           <View style={styles.actions}>{children}</View>
         </View>
       </ScrollView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,11 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useStyles } from '../theme';
 import IconButton from './IconButton';
+import ModalWindow from './ModalWindow';
 import Sheet from './Sheet';
 import Text from './Text';
 
@@ -25,15 +26,7 @@ export default function ModalSheet({ isVisible, onClose, title, children }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      visible={isVisible}
-      onRequestClose={onClose}
-      aria-label={title}
-      animationType="fade"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <ModalWindow isVisible={isVisible} onClose={onClose} label={title}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
@@ -51,7 +44,7 @@ export default function ModalSheet({ isVisible, onClose, title, children }) {
           </BottomSheetScrollView>
         </Sheet>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

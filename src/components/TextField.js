@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, useStyles, useTheme } from '../theme';
+import { fonts, MAX_FONT_SCALE, spacing, useStyles, useTheme } from '../theme';
 import FieldError from './FieldError';
+import { createFieldStyles } from './fieldStyles';
 import Text from './Text';
 
 /**
@@ -43,7 +44,14 @@ export default function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          styles.inputFrame,
+          isFocused && styles.focused,
+          error && styles.invalid,
+        ]}
+      >
         {leading}
         <TextInput
           aria-label={label}
@@ -70,21 +78,9 @@ export default function TextField({
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    field: { gap: spacing.xs },
-    frame: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      minHeight: sizes.control,
-      paddingLeft: spacing.lg,
-      paddingRight: spacing.xs,
-      borderWidth: 2,
-      borderColor: colors.border,
-      borderRadius: radii.control,
-      backgroundColor: colors.surface,
-    },
+    ...createFieldStyles(colors),
+    inputFrame: { gap: spacing.md, paddingRight: spacing.xs },
     focused: { borderColor: colors.primary },
-    invalid: { borderColor: colors.danger },
     input: {
       flex: 1,
       alignSelf: 'stretch',

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import CargoIcon from '../../components/artwork/CargoIcon';
 import ListRow from '../../components/ListRow';
 import Stepper from '../../components/Stepper';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useConfig } from '../../hooks/useReferenceData';
 import { setCargoCount, useDraftStore } from '../../stores/draftStore';
-
-const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 /** @param {{ item: import('../../domain/cargoCatalog').CatalogItem }} props */
 export default function CargoItemRow({ item }) {
   const { t } = useTranslation();
   const { maxCargoItemCount } = useConfig();
-  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+  const hasIcon = !useIsNarrowWindow();
   const count = useDraftStore((draft) => draft.cargoCounts[item.id] ?? 0);
   const name = t(`cargo.items.${item.id}`);
   const [length, width, height] = item.sizeCm;

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import SegmentedControl from '../../components/SegmentedControl';
 import Stepper from '../../components/Stepper';
 import Text from '../../components/Text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useConfig } from '../../hooks/useReferenceData';
 import { updateDraft } from '../../stores/draftStore';
 import { spacing } from '../../theme';
 import OptionLinks from './OptionLinks';
 import ScheduleField from './ScheduleField';
 import VehicleClassCards from './VehicleClassCards';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * Everything in the form below the addresses.
@@ -23,7 +22,7 @@ const NARROW_WINDOW_WIDTH = 360;
 export default function OrderOptions({ form, quote }) {
   const { t } = useTranslation();
   const { maxMoverCount } = useConfig();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const { draft, errors } = form;
 
   return (

@@ -5,13 +5,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import CityPicker from '../../components/CityPicker';
 import FieldError from '../../components/FieldError';
+import { createFieldStyles } from '../../components/fieldStyles';
 import Icon from '../../components/Icon';
 import LiveText from '../../components/LiveText';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useCity } from '../../hooks/useReferenceData';
 import { formatCityName } from '../../i18n/format';
-import { radii, sizes, spacing, useStyles } from '../../theme';
+import { useStyles } from '../../theme';
 import { useCityDetection } from './useCityDetection';
 
 /**
@@ -76,16 +77,6 @@ export default function CityField({ control, name }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    field: { gap: spacing.xs },
-    frame: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      minHeight: sizes.control,
-      paddingHorizontal: spacing.lg,
-      borderWidth: 2,
-      borderColor: colors.border,
-      borderRadius: radii.control,
-    },
-    invalid: { borderColor: colors.danger },
+    ...createFieldStyles(colors),
     value: { flex: 1 },
   });
